@@ -24,7 +24,9 @@ export async function startLedgerSession({ bitcoinLibrary, transport, network, d
     try {
       return await Promise.race([request(), rejectOnDisconnect()]);
     } catch (error) {
-      throw convertLedgerError(error, 'DEVICE_FAILED');
+      // The transport ends the connection after any Bluetooth error.
+      const fallbackCode = error.name === 'BleError' ? 'DEVICE_DISCONNECTED' : 'DEVICE_FAILED';
+      throw convertLedgerError(error, fallbackCode);
     }
   }
 
