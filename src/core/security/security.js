@@ -1,0 +1,204 @@
+import { createStore } from 'zustand/vanilla';
+
+import { HOT_WALLET_ID } from '../constants.js';
+import { WalletError } from '../errors.js';
+import { createSerialQueue } from '../scheduling.js';
+import { generateMnemonic, parseMnemonic } from '../seed/mnemonic.js';
+import { startAutoLock } from './auto-lock.js';
+import { createPinGuard } from './pin.js';
+import { createSecureItems } from './secure-items.js';
+import { buildOnboardingState, readStoredState } from './stored-state.js';
+import { createVault } from './vault.js';
+import { createWalletInstaller } from './wallet-installer.js';
+import { createWiper } from './wipe.js';
+
+const LOADING_STATE = { phase: 'loading', hasWallet: false, onboardingStep: null };
+
+/**
+ * The wallet's life cycle: creation, restore, the lock and the wipe.
+ * `phase` picks the route group; stored-state.js lists the values of `onboardingStep`.
+ * `settings` and `registry` are loaded before `start`.
+ */
+export function createSecurity({ services, settings, registry, stopRuntime }) {
+  const { appState, biometrics, clock } = services;
+  const store = createStore(() => LOADING_STATE);
+  const enqueueTask = createSerialQueue();
+  const items = createSecureItems(services.secureStore);
+  const vault = createVault(items);
+  const pin = createPinGuard({ item: items.pin, clock });
+  const installer = createWalletInstaller({ services, registry, items, pin });
+  const wiper = createWiper({ services, settings, registry, items, pin, stopRuntime });
+  let subscriptions = [];
+
+  async function loadState() {
+    const isForeground = appState.getState() === 'active';
+    if (await wiper.isWipePending()) {
+      try {
+        await wiper.completeWipe();
+      } catch {
+        // The marker is still stored, so the next load continues the wipe.
+        store.setState(isForeground ? buildOnboardingState('wipeIncomplete') : LOADING_STATE);
+        return;
+      }
+    }
+    store.setState(await readStoredState({ items, pin, registry, isForeground }));
+  }
+
+  /** Runs a task that writes to storage, and then shows what is stored, also after a failure. */
+  function updateStorage(allowedSteps, task) {
+    return enqueueTask(async () => {
+      assertState('onboardingStep', allowedSteps);
+      try {
+        await task();
+      } finally {
+        await loadState();
+      }
+    });
+  }
+
+  function assertState(field, allowedValues) {
+    const value = store.getState()[field];
+    if (!allowedValues.includes(value)) {
+      throw new WalletError(
+        'SECURITY_STATE_INVALID',
+        `${field} ${value} is not one of ${allowedValues.join(', ')}`,
+      );
+    }
+  }
+
+  function handleAppState(state) {
+    if (state !== 'active') return;
+    enqueueTask(async () => {
+      if (store.getState().phase === 'loading') await loadState();
+    }).catch(() => store.setState(buildOnboardingState('storageUnavailable')));
+  }
+
+  function start() {
+    stop();
+    subscriptions = [startAutoLock({ appState, clock, lock }), appState.subscribe(handleAppState)];
+    return enqueueTask(loadState);
+  }
+
+  function stop() {
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+  }
+
+  function createWallet() {
+    return updateStorage(['welcome'], async () => {
+      const secret = { mnemonic: generateMnemonic(), passphrase: null };
+      await installer.installNewWallet(await installer.prepareWallet(secret, 'created'));
+    });
+  }
+
+  /**
+   * Restores from the words. It replaces a wallet whose setup is unfinished and that was created
+   * here, since that wallet has never shown an address.
+   */
+  function restoreWallet({ mnemonic, passphrase }) {
+    return updateStorage(['welcome', 'mnemonicRequired', 'backup', 'pin'], async () => {
+      const secret = { mnemonic: parseMnemonic(mnemonic), passphrase: passphrase || null };
+      const wallet = await installer.prepareWallet(secret, 'restored');
+      const { onboardingStep, hasWallet } = store.getState();
+      if (onboardingStep === 'mnemonicRequired') return installer.reinstallSecret(wallet);
+      if (hasWallet) await discardUnusedWallet();
+      return installer.installNewWallet(wallet);
+    });
+  }
+
+  async function discardUnusedWallet() {
+    if (registry.getWallet(HOT_WALLET_ID).origin !== 'created' || pin.isSet()) {
+      throw new WalletError('WALLET_EXISTS', 'the stored wallet may hold funds');
+    }
+    await wiper.beginWipe();
+    store.setState({ hasWallet: false });
+    await wiper.completeWipe();
+  }
+
+  async function markBackedUp() {
+    await registry.saveWallet({ id: HOT_WALLET_ID, backedUp: true });
+    if (store.getState().onboardingStep === 'backup') store.setState({ onboardingStep: 'pin' });
+  }
+
+  /** Stores the first PIN. Onboarding goes on until `finishOnboarding`. */
+  function saveFirstPin(newPin) {
+    return enqueueTask(async () => {
+      assertState('onboardingStep', ['backup', 'pin']);
+      await pin.replace(newPin);
+      store.setState({ onboardingStep: 'biometrics' });
+    });
+  }
+
+  function finishOnboarding() {
+    assertState('onboardingStep', ['biometrics']);
+    store.setState({ phase: 'unlocked', onboardingStep: null });
+  }
+
+  async function setPin(newPin) {
+    await saveFirstPin(newPin);
+    finishOnboarding();
+  }
+
+  function lock() {
+    if (store.getState().hasWallet && pin.isSet()) {
+      store.setState({ phase: 'locked', onboardingStep: null });
+    }
+  }
+
+  function openLock() {
+    if (store.getState().phase === 'locked') store.setState({ phase: 'unlocked' });
+  }
+
+  async function unlock(enteredPin) {
+    await pin.verify(enteredPin);
+    openLock();
+  }
+
+  /** Biometrics leave the attempt counter alone, or they would buy unlimited PIN guesses. */
+  async function unlockWithBiometrics() {
+    pin.assertNotLockedOut();
+    if (settings.store.getState().biometrics && (await biometrics.authenticate())) openLock();
+  }
+
+  async function changePin({ currentPin, newPin }) {
+    await pin.verify(currentPin);
+    await pin.replace(newPin);
+  }
+
+  /** Forgot PIN: the wallet's own words and passphrase set a new PIN and keep everything. */
+  async function resetPin({ mnemonic, passphrase, newPin }) {
+    await vault.verifySecret({ mnemonic, passphrase });
+    await pin.replace(newPin);
+    openLock();
+  }
+
+  /** Deletes everything local. The caller has asked for the PIN, where one can be read. */
+  function wipe() {
+    return enqueueTask(async () => {
+      await wiper.beginWipe();
+      store.setState(LOADING_STATE);
+      await loadState();
+    });
+  }
+
+  return {
+    store,
+    vault,
+    pin,
+    start,
+    stop,
+    reload: () => enqueueTask(loadState),
+    createWallet,
+    restoreWallet,
+    adoptExistingWallet: () => updateStorage(['existingWallet'], installer.adoptStoredSecret),
+    markBackedUp,
+    saveFirstPin,
+    finishOnboarding,
+    setPin,
+    lock,
+    unlock,
+    unlockWithBiometrics,
+    changePin,
+    resetPin,
+    wipe,
+  };
+}
