@@ -1,0 +1,16 @@
+export function getStackOptions(colors) {
+  return { headerShown: false, contentStyle: { backgroundColor: colors.background } };
+}
+
+/** A flow with several steps. An Android sheet cannot hold a stack. */
+export const MODAL_OPTIONS = { presentation: 'modal' };
+
+export const FULL_SCREEN_MODAL_OPTIONS = { presentation: 'fullScreenModal' };
+
+/** A short task, as tall as its content. Its screen is a `Sheet`. */
+export const SHEET_OPTIONS = {
+  presentation: 'formSheet',
+  sheetAllowedDetents: 'fitToContents',
+  sheetCornerRadius: 32,
+  sheetGrabberVisible: true,
+};
