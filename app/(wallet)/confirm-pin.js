@@ -1,0 +1,1 @@
+export { ConfirmPinScreen as default } from '../../src/components/security/confirm-pin-screen.js';

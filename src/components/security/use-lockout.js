@@ -1,0 +1,30 @@
+import { useEffect, useReducer } from 'react';
+import { useStore } from 'zustand';
+
+import { useApplication } from '../../providers/application.js';
+
+const TICK_INTERVAL_MS = 1000;
+const TICKS_PER_SAVE = 5;
+
+/** The whole seconds left of the PIN lockout, or 0. */
+export function useLockoutSeconds() {
+  const { pin } = useApplication().security;
+  const lockoutEndMs = useStore(pin.store, (state) => state.lockoutEndMs);
+  const [, renderAgain] = useReducer((count) => count + 1, 0);
+
+  useEffect(() => {
+    if (lockoutEndMs === null) return undefined;
+    let tickCount = 0;
+    const timer = setInterval(() => {
+      renderAgain();
+      tickCount += 1;
+      if (tickCount % TICKS_PER_SAVE === 0 || pin.getLockoutRemainingMs() === 0) {
+        // Unsaved progress only makes the lockout longer after a restart.
+        pin.saveLockoutProgress().catch(() => {});
+      }
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [pin, lockoutEndMs]);
+
+  return Math.ceil(pin.getLockoutRemainingMs() / 1000);
+}
