@@ -1,11 +1,13 @@
 import { HOT_WALLET_ID } from '../constants.js';
 import { deriveAccounts, deriveMasterFingerprint } from './derivation.js';
 
+export const DEFAULT_HOT_WALLET_NAME = 'Savings';
+
 /** The registry record of the wallet on this phone. It holds public data only. */
 export async function buildHotWalletRecord({ seed, network, origin, hasPassphrase, createdAt }) {
   return {
     id: HOT_WALLET_ID,
-    name: 'Savings',
+    name: DEFAULT_HOT_WALLET_NAME,
     kind: 'hot',
     addressType: 'p2wpkh',
     // Whoever typed the words in has them written down.
