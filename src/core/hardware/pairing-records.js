@@ -72,6 +72,11 @@ export function createPairingRecords({ registry, clock }) {
     }
   }
 
+  /** Makes the identity's paired wallets use its device. Stores nothing for an unknown identity. */
+  async function reattachWallets(identity) {
+    if (findWalletsOfIdentity(getWallets(), identity).length > 0) await attachDevice(identity);
+  }
+
   /** Adds the identity's account of `addressType`. One that is already paired keeps its name. */
   async function pairWallet({ identity, addressType, name, hasPassphrase }) {
     const account = identity.accounts.find((candidate) => candidate.addressType === addressType);
@@ -130,7 +135,7 @@ export function createPairingRecords({ registry, clock }) {
 
   return {
     getHardwareWallet,
-    attachDevice: (identity) => enqueueWrite(() => attachDevice(identity)),
+    reattachWallets: (identity) => enqueueWrite(() => reattachWallets(identity)),
     pairWallet: (options) => enqueueWrite(() => pairWallet(options)),
     renameWallet: (walletId, name) => enqueueWrite(() => renameWallet(walletId, name)),
     renameDevice: (deviceId, label) => enqueueWrite(() => renameDevice(deviceId, label)),

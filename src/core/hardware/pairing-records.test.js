@@ -51,7 +51,7 @@ test('a device with a new Bluetooth id takes over its wallets and label', async 
   const movedDevice = { ...device, id: 'id-on-another-phone' };
   hardwareSigner.configure({ device: movedDevice });
 
-  await hardware.attachDevice(await hardware.readDevice({ device: movedDevice }));
+  await hardware.reattachWallets(await hardware.readDevice({ device: movedDevice }));
 
   const { wallets, devices } = registry.store.getState();
   assert.deepEqual(

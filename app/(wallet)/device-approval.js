@@ -1,0 +1,1 @@
+export { DeviceApprovalScreen as default } from '../../src/components/hardware/device-approval-screen.js';

@@ -1,0 +1,1 @@
+export { HardwareWalletScreen as default } from '../../../src/components/hardware/hardware-wallet-screen.js';

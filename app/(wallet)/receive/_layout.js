@@ -1,0 +1,1 @@
+export { ReceiveLayout as default } from '../../../src/components/receive/receive-layout.js';

@@ -1,0 +1,1 @@
+export { EditRequestScreen as default } from '../../../src/components/receive/edit-request-screen.js';

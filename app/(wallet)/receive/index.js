@@ -1,0 +1,1 @@
+export { ReceiveScreen as default } from '../../../src/components/receive/receive-screen.js';

@@ -1,0 +1,1 @@
+export { DeviceScreen as default } from '../../../../src/components/hardware/device-screen.js';

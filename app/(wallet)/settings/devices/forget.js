@@ -1,0 +1,1 @@
+export { ForgetScreen as default } from '../../../../src/components/hardware/forget-screen.js';

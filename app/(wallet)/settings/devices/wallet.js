@@ -1,0 +1,1 @@
+export { WalletDetailsScreen as default } from '../../../../src/components/hardware/wallet-details-screen.js';

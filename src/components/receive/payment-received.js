@@ -1,0 +1,111 @@
+import { useRouter } from 'expo-router';
+import Bitcoin from 'lucide-react-native/icons/bitcoin';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Zap from 'lucide-react-native/icons/zap';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useOnchainWallet, useRuntime, useServices } from '../../providers/application.js';
+import { useFiat } from '../../providers/fiat.js';
+import { useFormat } from '../../providers/format.js';
+import { AmountDisplay } from '../common/amount-display.js';
+import { Chip } from '../common/chip.js';
+import { Notice } from '../common/notice.js';
+import { Screen } from '../common/screen.js';
+import { StatusView } from '../common/status-view.js';
+import { Text } from '../common/text.js';
+import { GlassButton } from '../glass/glass-button.js';
+import { useHardwareWallet } from '../hardware/use-hardware-records.js';
+
+/** `payment` is the activity that paid `request`. */
+export function PaymentReceived({ payment, request, onNewRequest }) {
+  const router = useRouter();
+  const { haptics } = useServices();
+  const { formatSats } = useFormat();
+  const status = useCurrentStatus(payment);
+  const announcement = `Received ${formatSats(payment.amountSat)}`;
+
+  useEffect(() => {
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [haptics, announcement]);
+
+  const footer = (
+    <>
+      <GlassButton label="Done" onPress={() => router.back()} />
+      <GlassButton label="New request" variant="plain" onPress={onNewRequest} />
+    </>
+  );
+  return (
+    <Screen leading="none" footer={footer}>
+      {status === 'pending' || status === 'confirmed' ? (
+        <Receipt payment={payment} request={request} isPending={status === 'pending'} />
+      ) : (
+        <StatusView
+          icon={TriangleAlert}
+          color="destructive"
+          title="The sender changed this payment"
+          message="It was replaced or cancelled before it confirmed. Check Activity for what arrived."
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** An unconfirmed payment can still confirm, or be replaced, while this screen is open. */
+function useCurrentStatus({ id, layer, walletId, status }) {
+  const { lightning } = useRuntime();
+  const wallet = useOnchainWallet(walletId);
+  return useStore(
+    layer === 'lightning' ? lightning.store : wallet.store,
+    ({ activities }) => activities.find((activity) => activity.id === id)?.status ?? status,
+  );
+}
+
+function Receipt({ payment, request, isPending }) {
+  const { formatSats } = useFormat();
+  const { formatFiat } = useFiat();
+  const hardwareWallet = useHardwareWallet(payment.walletId);
+  const { amountSat, layer } = payment;
+  const isLightning = layer === 'lightning';
+  const destination = isLightning ? 'Spending' : (hardwareWallet?.name ?? 'Savings');
+  const isShort = request.amountSat !== null && amountSat < request.amountSat;
+
+  return (
+    <StatusView icon={Check} color="incoming" title="Payment received">
+      <AmountDisplay
+        amountSat={amountSat}
+        direction="in"
+        color="incoming"
+        caption={[formatFiat(amountSat), request.note].filter(Boolean).join(' · ')}
+      />
+      <Chip
+        label={isPending ? `Confirming · to ${destination}` : `In ${destination}`}
+        icon={isLightning ? Zap : isPending ? Clock : Bitcoin}
+        iconColor={layer}
+      />
+      {isPending && (
+        <Text variant="caption" color="muted" isCentered>
+          It’s final once it confirms. Until then the sender can take it back.
+        </Text>
+      )}
+      {isShort && (
+        <View style={styles.notice}>
+          <Notice
+            icon={TriangleAlert}
+            color="onchain"
+            title="Less than you asked for"
+            message={`The request was for ${formatSats(request.amountSat)}.`}
+          />
+        </View>
+      )}
+    </StatusView>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignSelf: 'stretch' },
+});
