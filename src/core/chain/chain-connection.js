@@ -33,6 +33,7 @@ export function createChainConnection({ services, settings }) {
   let unsubscribeFunctions = [];
   let isStarted = false;
   let pollTimer = null;
+  let notificationTimer = null;
   let runningPoll = null;
   let queuedPoll = null;
   let failureCount = 0;
@@ -43,10 +44,10 @@ export function createChainConnection({ services, settings }) {
     return isStarted && (appState.getState() !== 'background' || backgroundRequests.size > 0);
   }
 
-  function schedulePoll(delayMs, reason = 'poll') {
+  function schedulePoll(delayMs) {
     clearTimeout(pollTimer);
-    pollTimer = setTimeout(() => isPollingAllowed() && requestPoll(reason), delayMs);
-    if (!isPollingAllowed()) clearTimeout(pollTimer);
+    if (!isPollingAllowed()) return;
+    pollTimer = setTimeout(() => isPollingAllowed() && requestPoll('poll'), delayMs);
   }
 
   function markOffline(error) {
@@ -121,9 +122,14 @@ export function createChainConnection({ services, settings }) {
     return isCancelled ? undefined : requestPoll(reason);
   }
 
-  // The delay gathers the notifications of one block into one poll.
-  function handleNotification() {
-    if (store.getState().status !== 'offline') schedulePoll(NOTIFICATION_DELAY_MS, 'notification');
+  function handleNotification({ type }) {
+    if (store.getState().status !== 'online') return;
+    if (type === 'disconnect') return schedulePoll(INITIAL_RETRY_DELAY_MS);
+    // The delay gathers the notifications of one block into one poll.
+    notificationTimer ??= setTimeout(() => {
+      notificationTimer = null;
+      if (isPollingAllowed()) requestPoll('notification');
+    }, NOTIFICATION_DELAY_MS);
   }
 
   // The phone's report is a hint. Polling continues, so a wrong report cannot block the wallet.
@@ -167,6 +173,8 @@ export function createChainConnection({ services, settings }) {
     generation += 1;
     if (queuedPoll) queuedPoll.isCancelled = true;
     clearTimeout(pollTimer);
+    clearTimeout(notificationTimer);
+    notificationTimer = null;
     for (const unsubscribe of unsubscribeFunctions.splice(0)) unsubscribe();
     activeClient.close();
   }

@@ -32,3 +32,9 @@ export function getTransactionId(hex) {
 export function hashScript(script) {
   return sha256(hexToBytes(script));
 }
+
+/** Whether a serialized transaction spends the output `vout` of `txid`. */
+export function hasInput(hex, { txid, vout }) {
+  const { inputs } = decodeRawTransaction(hex);
+  return inputs.some((input) => input.index === vout && bytesToHex(input.txid) === txid);
+}

@@ -1,0 +1,45 @@
+import { createElectrumHandler } from './electrum-handler.js';
+
+export const IN_PROCESS_FINGERPRINT =
+  '7f3a9c41d2e8b6057c19f4a3e65d08b2c7419e3f5a6d80c1b94e27f05d3c6a18';
+
+/**
+ * An Electrum server on a regtest chain with no socket, as an `openTlsSocket`. `faults.fingerprint`
+ * is the certificate that it shows, `faults.isOffline` refuses connections, and `requestLog` holds
+ * each line that it received.
+ */
+export function createInProcessElectrumServer(chain) {
+  const faults = { isOffline: false, fingerprint: IN_PROCESS_FINGERPRINT };
+  const requestLog = [];
+  const closeFunctions = new Set();
+
+  function openTlsSocket({ onSecure, onData, onClose }) {
+    const deliver = (callback) =>
+      Promise.resolve().then(() => closeFunctions.has(drop) && callback());
+    const handler = createElectrumHandler(chain, (message) =>
+      deliver(() => onData(`${JSON.stringify(message)}\n`)),
+    );
+
+    function close() {
+      closeFunctions.delete(drop);
+      handler.close();
+    }
+
+    function drop() {
+      close();
+      onClose();
+    }
+
+    function write(text) {
+      requestLog.push(text);
+      handler.handleData(text);
+    }
+
+    closeFunctions.add(drop);
+    deliver(() => (faults.isOffline ? drop() : onSecure({ fingerprint: faults.fingerprint })));
+    return { write, close };
+  }
+
+  const dropConnections = () => [...closeFunctions].forEach((drop) => drop());
+  return { openTlsSocket, faults, requestLog, dropConnections };
+}
