@@ -159,6 +159,14 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
     if (settings.store.getState().biometrics && (await biometrics.authenticate())) openLock();
   }
 
+  /** Turns biometric unlock on once the user is recognised. The caller has asked for the PIN. */
+  async function enableBiometrics() {
+    if (!(await biometrics.authenticate())) {
+      throw new WalletError('BIOMETRICS_FAILED', 'biometrics.authenticate() returned false');
+    }
+    await settings.update({ biometrics: true });
+  }
+
   async function changePin({ currentPin, newPin }) {
     await pin.verify(currentPin);
     await pin.replace(newPin);
@@ -197,6 +205,7 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
     lock,
     unlock,
     unlockWithBiometrics,
+    enableBiometrics,
     changePin,
     resetPin,
     wipe,

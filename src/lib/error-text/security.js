@@ -41,6 +41,10 @@ export const securityErrorText = {
     message: `${remainingAttemptCount} ${remainingAttemptCount === 1 ? 'try' : 'tries'} left before a lockout.`,
   }),
   PIN_LOCKED_OUT: { title: 'Too many wrong PINs', message: 'Wait for the lockout to end.' },
+  BIOMETRICS_FAILED: {
+    title: 'Not turned on',
+    message: 'Your phone didn’t confirm that it’s you. Try again, or keep using your PIN.',
+  },
 
   BACKUP_FORMAT_UNKNOWN: {
     title: 'Not a Holdfast backup',

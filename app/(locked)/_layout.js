@@ -1,0 +1,1 @@
+export { LockedStack as default } from '../../src/components/security/locked-stack.js';

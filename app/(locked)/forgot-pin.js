@@ -1,0 +1,1 @@
+export { ForgotPinScreen as default } from '../../src/components/security/forgot-pin-screen.js';

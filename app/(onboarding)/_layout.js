@@ -1,0 +1,1 @@
+export { OnboardingStack as default } from '../../src/components/onboarding/onboarding-stack.js';

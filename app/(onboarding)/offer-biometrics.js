@@ -1,0 +1,1 @@
+export { OfferBiometricsScreen as default } from '../../src/components/onboarding/offer-biometrics-screen.js';

@@ -1,0 +1,1 @@
+export { SetPinScreen as default } from '../../src/components/onboarding/set-pin-screen.js';

@@ -1,0 +1,1 @@
+export { StartOverScreen as default } from '../../src/components/onboarding/start-over-screen.js';

@@ -1,0 +1,1 @@
+export { StoredWalletScreen as default } from '../../src/components/onboarding/stored-wallet-screen.js';

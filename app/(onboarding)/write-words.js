@@ -1,0 +1,1 @@
+export { WriteWordsScreen as default } from '../../src/components/onboarding/write-words-screen.js';

@@ -1,0 +1,1 @@
+export { BackupWordsScreen as default } from '../../../src/components/backup/backup-words-screen.js';

@@ -1,0 +1,1 @@
+export { BackupSettingsScreen as default } from '../../../src/components/backup/backup-settings-screen.js';

@@ -1,0 +1,1 @@
+export { ChangePinScreen as default } from '../../../src/components/security/change-pin-screen.js';

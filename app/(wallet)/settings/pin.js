@@ -1,0 +1,1 @@
+export { PinSettingsScreen as default } from '../../../src/components/security/pin-settings-screen.js';

@@ -1,0 +1,1 @@
+export { SearchFurtherScreen as default } from '../../../src/components/backup/search-further-screen.js';

@@ -1,0 +1,1 @@
+export { WipeScreen as default } from '../../../src/components/security/wipe-screen.js';

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { restoreWithBackup } from '../../core/backup/restore-with-backup.js';
+import { HOT_WALLET_ID } from '../../core/constants.js';
+import { useApplication } from '../../providers/application.js';
+import { BackupFileOption } from './backup-file-option.js';
+import { MnemonicForm } from './mnemonic-form.js';
+
+/** A restore changes `onboardingStep`, and the layout then moves on to Set PIN. */
+export function RestoreScreen() {
+  const application = useApplication();
+  const [backupFile, setBackupFile] = useState(null);
+
+  function restoreWallet(secret) {
+    if (backupFile === null) return application.security.restoreWallet(secret);
+    return restoreWithBackup({ application, secret, bytes: backupFile.bytes });
+  }
+
+  return (
+    <MnemonicForm
+      title="Enter your 12 words"
+      submitLabel="Restore"
+      hasPassphrase={application.registry.getWallet(HOT_WALLET_ID)?.hasPassphrase}
+      onSubmit={restoreWallet}
+    >
+      <BackupFileOption file={backupFile} onChange={setBackupFile} />
+    </MnemonicForm>
+  );
+}
