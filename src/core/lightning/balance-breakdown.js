@@ -1,0 +1,70 @@
+export const EMPTY_BREAKDOWN = Object.freeze({
+  openSat: 0,
+  openingSat: 0,
+  closingSat: 0,
+  feeReserveSat: 0,
+  recoveringSat: 0,
+});
+
+const FIELDS_BY_KIND = {
+  closing: 'closingSat',
+  anchorReserve: 'feeReserveSat',
+  recovery: 'recoveringSat',
+};
+
+/**
+ * Sums the balance `items` that Savings does not hold. The node and the on-chain wallet learn of a
+ * transaction at different moments, so the on-chain wallet alone decides which side has the funds:
+ * they enter Spending when it has the funding transaction, and leave when it has the transaction
+ * that pays them back.
+ *
+ * `savings` is the on-chain wallet's view, as Sets: `txids` of its pending and confirmed
+ * transactions, `reservedTxids` of funding transactions whose coins it still counts, and
+ * `repaidChannelIds` of channels whose funding output one of its transactions spends.
+ */
+export function computeBalanceBreakdown({ items, channels, savings }) {
+  const breakdown = { ...EMPTY_BREAKDOWN };
+  for (const item of items) {
+    const channel = channels.find(({ id }) => id === item.channelId);
+    if (isHeldBySavings(item, channel, savings)) continue;
+    const channelField = channel?.state === 'opening' ? 'openingSat' : 'openSat';
+    breakdown[FIELDS_BY_KIND[item.kind] ?? channelField] += item.amountSat;
+  }
+  return breakdown;
+}
+
+export function sumBreakdown(breakdown) {
+  return Object.values(breakdown).reduce((sum, amountSat) => sum + amountSat, 0);
+}
+
+/** Whether the funds of `item` have not left Savings yet, or have already arrived in it. */
+export function isHeldBySavings(item, channel, savings) {
+  return (
+    (item.fundingTxid !== null && !savings.txids.has(item.fundingTxid)) ||
+    savings.reservedTxids.has(channel?.fundingTxid) ||
+    savings.repaidChannelIds.has(item.channelId) ||
+    item.savingsTxids.some((txid) => savings.txids.has(txid))
+  );
+}
+
+/**
+ * The `previousItems` that the node no longer lists in `items` because their funds were paid to
+ * Savings. They count until the on-chain wallet has synced after `nowMs`.
+ */
+export function listDepartedItems({ previousItems, items, channels, nowMs }) {
+  const isStillListed = (previousItem) =>
+    items.some(({ channelId }) => channelId === previousItem.channelId);
+  return previousItems
+    .filter((item) => !isStillListed(item))
+    .map((item) => {
+      const channel = channels.find(({ id }) => id === item.channelId);
+      const closingTxids = channel?.closingTxid ? [channel.closingTxid] : [];
+      return {
+        ...item,
+        kind: item.kind === 'channel' ? 'closing' : item.kind,
+        savingsTxids: [...item.savingsTxids, ...closingTxids],
+        departedAtMs: nowMs,
+      };
+    })
+    .filter(({ savingsTxids }) => savingsTxids.length > 0);
+}

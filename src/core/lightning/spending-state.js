@@ -1,0 +1,179 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  computeBalanceBreakdown,
+  EMPTY_BREAKDOWN,
+  isHeldBySavings,
+  listDepartedItems,
+  sumBreakdown,
+} from './balance-breakdown.js';
+import { createCoalescedTask } from './coalesced-task.js';
+import { createPaymentHistory, createPaymentRecord } from './payment-history.js';
+import { describeRecovery, EMPTY_RECOVERY } from './recovery/recovery-state.js';
+import { createSavingsView } from './savings-view.js';
+import { EMPTY_SUMMARY, readSummary, writeSummary } from './summary.js';
+
+const RECENT_PAYMENT_COUNT = 30;
+
+const INITIAL_STATE = {
+  status: 'starting',
+  unavailableError: null,
+  nodeId: null,
+  blockHeight: null,
+  routing: { status: 'idle', progress: 0 },
+  balanceSat: 0,
+  canSendSat: 0,
+  inboundCapacitySat: 0,
+  breakdown: EMPTY_BREAKDOWN,
+  channels: [],
+  activities: [],
+  transfersByTxid: {},
+  approvedPeers: [],
+  recovery: describeRecovery(EMPTY_RECOVERY, []).view,
+  notificationPermission: null,
+};
+
+/** Derives the Spending store from the node's last report, the recovery and the on-chain wallet. */
+export function createSpendingState({ database, clock, hotWallet }) {
+  const store = createStore(() => INITIAL_STATE);
+  const history = createPaymentHistory();
+  let summary = EMPTY_SUMMARY;
+  let storedSummaryJson = null;
+  let recovery = EMPTY_RECOVERY;
+
+  const savingsView = createSavingsView({
+    hotWallet,
+    getChannels: () => summary.channels,
+    onChange: () => publish(),
+  });
+
+  const summaryWrite = createCoalescedTask(async () => {
+    const recentPayments = history
+      .listActivities()
+      .filter(({ status }, index) => index < RECENT_PAYMENT_COUNT || status === 'pending')
+      .map(createPaymentRecord);
+    const updatedSummary = {
+      ...summary,
+      channels: summary.channels.map((channel) => ({ ...channel, isPeerConnected: false })),
+      peers: summary.peers.map((peer) => ({ ...peer, isConnected: false })),
+      recentPayments,
+    };
+    const summaryJson = JSON.stringify(updatedSummary);
+    if (summaryJson === storedSummaryJson) return;
+    await writeSummary(database, updatedSummary);
+    storedSummaryJson = summaryJson;
+  });
+
+  async function load() {
+    // The summary is a cache: the node's first report replaces an unreadable one.
+    summary = await readSummary(database).catch(() => EMPTY_SUMMARY);
+    history.addPayments(summary.recentPayments);
+    publish();
+  }
+
+  /** Forgets a summary that was copied from another installation. */
+  function bindInstallation(installationId) {
+    if (summary.installationId === installationId) return;
+    history.clear();
+    summary = { ...EMPTY_SUMMARY, installationId };
+    publish();
+  }
+
+  /** Takes the committed state of the running `node`. */
+  function recordNodeState(node) {
+    const channels = node.listChannels();
+    const balances = node.getBalances();
+    const departedItems = listDepartedItems({
+      previousItems: summary.balances.items,
+      items: balances.items,
+      channels,
+      nowMs: clock.now(),
+    });
+    const savingsTxids = balances.items.flatMap((item) => item.savingsTxids);
+    summary = {
+      ...summary,
+      nodeId: node.getState().nodeId,
+      channels,
+      balances,
+      departedItems: [...summary.departedItems.filter(isAwaitingSavings), ...departedItems],
+      peers: node.listPeers(),
+      savingsTxids: [...new Set([...summary.savingsTxids, ...savingsTxids])],
+    };
+  }
+
+  function isAwaitingSavings({ departedAtMs }) {
+    return (hotWallet.store.getState().lastSyncedAtMs ?? 0) <= departedAtMs;
+  }
+
+  function publish(changes = {}) {
+    const { channels, balances } = summary;
+    const savings = savingsView.getSavings();
+    const { view, items: recoveryItems, transfers } = describeRecovery(recovery, channels);
+    const items = [
+      ...balances.items,
+      ...summary.departedItems.filter(isAwaitingSavings),
+      ...recoveryItems,
+    ];
+    const breakdown = computeBalanceBreakdown({ items, channels, savings });
+    const getClosingSat = (channel) =>
+      items
+        .filter((item) => item.channelId === channel.id && !isHeldBySavings(item, channel, savings))
+        .reduce((sum, { amountSat }) => sum + amountSat, 0);
+
+    setChangedState({
+      ...changes,
+      nodeId: summary.nodeId,
+      balanceSat: sumBreakdown(breakdown),
+      canSendSat: balances.canSendSat,
+      inboundCapacitySat: balances.inboundCapacitySat,
+      breakdown,
+      channels: channels
+        .filter(({ state }) => state !== 'closed')
+        .map((channel) => ({
+          ...channel,
+          closingSat: channel.state === 'closing' ? getClosingSat(channel) : 0,
+        })),
+      transfersByTxid: { ...transfers, ...listTransfers(summary) },
+      approvedPeers: summary.peers.filter(({ isApproved }) => isApproved),
+      recovery: view,
+    });
+  }
+
+  // Values are rebuilt on every change, so only those that differ may replace the stored ones.
+  function setChangedState(values) {
+    const state = store.getState();
+    const entries = Object.entries(values).filter(
+      ([key, value]) => JSON.stringify(value) !== JSON.stringify(state[key]),
+    );
+    const activities = history.listActivities();
+    if (entries.length === 0 && activities === state.activities) return;
+    store.setState({ ...Object.fromEntries(entries), activities });
+  }
+
+  return {
+    store,
+    history,
+    load,
+    bindInstallation,
+    recordNodeState,
+    publish,
+    getSummary: () => summary,
+    setRecovery(updatedRecovery) {
+      recovery = updatedRecovery;
+      publish();
+    },
+    /** Never rejects: a summary that could not be written is written with the next change. */
+    saveSummary: () => summaryWrite.run().catch(() => {}),
+    waitUntilSaved: summaryWrite.waitUntilIdle,
+  };
+}
+
+function listTransfers({ channels, savingsTxids }) {
+  const transfers = {};
+  for (const txid of savingsTxids) transfers[txid] = { direction: 'toSavings' };
+  for (const { isOutbound, fundingTxid, closingTxid } of channels) {
+    if (isOutbound && fundingTxid) transfers[fundingTxid] = { direction: 'toSpending' };
+    if (closingTxid) transfers[closingTxid] = { direction: 'toSavings' };
+  }
+  return transfers;
+}

@@ -1,0 +1,27 @@
+import { decodeRecord, encodeRecord } from '../storage/records.js';
+
+const STORAGE_KEY = 'spending/summary';
+const FORMAT_VERSION = 1;
+
+/**
+ * What the node last reported, so that Spending shows before the node has started and while it
+ * cannot run. It holds no channel state and no key, and the node's next report rebuilds it.
+ */
+export const EMPTY_SUMMARY = Object.freeze({
+  installationId: null,
+  nodeId: null,
+  channels: [],
+  balances: { canSendSat: 0, inboundCapacitySat: 0, anchorReserveSat: 0, items: [] },
+  departedItems: [],
+  peers: [],
+  recentPayments: [],
+  savingsTxids: [],
+});
+
+export async function readSummary(database) {
+  return decodeRecord(FORMAT_VERSION, await database.get(STORAGE_KEY)) ?? EMPTY_SUMMARY;
+}
+
+export function writeSummary(database, summary) {
+  return database.commit([{ key: STORAGE_KEY, value: encodeRecord(FORMAT_VERSION, summary) }]);
+}
