@@ -1,0 +1,137 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_FEE_RATE_SAT_VB } from '../../core/onchain/fees.js';
+import { useErrorText, useFormat } from '../../providers/format.js';
+import { PressTarget } from '../common/press-target.js';
+import { Text } from '../common/text.js';
+import { GlassField } from '../glass/glass-field.js';
+import { GlassView } from '../glass/glass-view.js';
+
+// Below this page width per unit of text scale, four tiles do not fit side by side.
+const MIN_SINGLE_ROW_WIDTH = 345;
+
+/** Slow, Normal, Fast and Custom for a `useFeeChoice`. `getFeeSat(rate)` adds each tier's cost. */
+export function FeePicker({ feeChoice, getFeeSat }) {
+  const { formatFeeRate, formatSats } = useFormat();
+  const { tiers, tierId, selectTier, customRate } = feeChoice;
+
+  function describeRate(feeRateSatVb) {
+    const feeSat = getFeeSat?.(feeRateSatVb) ?? null;
+    return [formatFeeRate(feeRateSatVb), ...(feeSat === null ? [] : [formatSats(feeSat)])];
+  }
+
+  function describeTier({ duration, feeRateSatVb, isValid }) {
+    if (feeRateSatVb === null) return [duration, '— sat/vB'];
+    return isValid
+      ? [duration, ...describeRate(feeRateSatVb)]
+      : ['Too low', formatFeeRate(feeRateSatVb)];
+  }
+
+  const customLines =
+    customRate.feeRateSatVb === null ? ['… sat/vB'] : describeRate(customRate.feeRateSatVb);
+
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Network fee" style={styles.tiles}>
+        {tiers.map((tier) => (
+          <FeeTile
+            key={tier.id}
+            title={tier.title}
+            lines={describeTier(tier)}
+            isSelected={tier.id === tierId}
+            isDisabled={!tier.isValid}
+            onPress={() => selectTier(tier.id)}
+          />
+        ))}
+        <FeeTile
+          title="Custom"
+          lines={['You pick', ...customLines]}
+          isSelected={tierId === 'custom'}
+          onPress={() => selectTier('custom')}
+        />
+      </View>
+      {tierId === 'custom' && <CustomRateField feeChoice={feeChoice} />}
+    </View>
+  );
+}
+
+function FeeTile({ title, lines, isSelected, isDisabled = false, onPress }) {
+  const { width, fontScale } = useWindowDimensions();
+  const titleColor = isDisabled ? 'muted' : 'foreground';
+  return (
+    <PressTarget
+      role="radio"
+      aria-label={[title, ...lines].join(', ')}
+      aria-checked={isSelected}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.target, width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.wideTarget]}
+    >
+      <GlassView tint={getTileTint({ isSelected, isDisabled })} style={styles.tile}>
+        <Text variant="row" color={isSelected ? 'background' : titleColor} style={styles.title}>
+          {title}
+        </Text>
+        {lines.map((line) => (
+          <Text
+            key={line}
+            variant="caption"
+            color={isSelected ? 'background' : 'muted'}
+            isCentered
+            style={styles.line}
+          >
+            {line}
+          </Text>
+        ))}
+      </GlassView>
+    </PressTarget>
+  );
+}
+
+function getTileTint({ isSelected, isDisabled }) {
+  if (isSelected) return 'foreground';
+  return isDisabled ? 'fill' : undefined;
+}
+
+function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers } }) {
+  const { formatNumber, formatFeeRate } = useFormat();
+  const { value, onChange, onBlur } = useController({ control, name: 'customRate' }).field;
+  const errorText = useErrorText(customRate.error);
+  const slowRateSatVb = tiers[0].feeRateSatVb;
+
+  function getHint() {
+    const range = `From ${formatNumber(minimumSatVb)} to ${formatFeeRate(MAX_FEE_RATE_SAT_VB)}.`;
+    if (slowRateSatVb === null) return `Your server has no fee estimate right now. ${range}`;
+    const isBelowSlow = customRate.feeRateSatVb !== null && customRate.feeRateSatVb < slowRateSatVb;
+    return isBelowSlow ? 'This is below Slow, so it may take hours or days to confirm.' : range;
+  }
+
+  return (
+    <GlassField
+      label="Custom fee rate"
+      showsLabel={false}
+      placeholder="Fee rate"
+      inputMode="decimal"
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      hint={getHint()}
+      errorText={errorText?.title}
+      trailing={
+        <Text variant="label" color="muted">
+          sat/vB
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 12 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  target: { flexGrow: 1, flexBasis: 0 },
+  wideTarget: { flexBasis: '40%' },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 1, paddingVertical: 11, borderRadius: 20 },
+  title: { fontSize: 16 },
+  line: { fontSize: 12, lineHeight: 17, letterSpacing: -0.2 },
+});
