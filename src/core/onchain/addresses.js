@@ -78,6 +78,24 @@ export function getRedeemScript(publicKey) {
   return getWitnessScript(0, hash160(hexToBytes(publicKey)));
 }
 
+/**
+ * Returns BIP32's HMAC as a function of a non-hardened index: 32 bytes of tweak, then the child's
+ * chain code. What the children have in common is hashed once.
+ */
+export function createChildHasher(publicKeyBytes, chainCode) {
+  const hasher = hmac.create(sha512, chainCode).update(publicKeyBytes);
+  return function hashChild(index) {
+    const indexBytes = new Uint8Array(4);
+    new DataView(indexBytes.buffer).setUint32(0, index);
+    return hasher.clone().update(indexBytes).digest();
+  };
+}
+
+/** BIP86's tweak for a compressed internal key. */
+export function getTaprootTweak(publicKeyBytes) {
+  return schnorr.utils.taggedHash('TapTweak', publicKeyBytes.subarray(1));
+}
+
 function parseAccountXpub(accountXpub, network) {
   const { bip32Versions } = getNetworkParameters(network);
   let key;
@@ -106,16 +124,13 @@ function assertIndexRange(startIndex, addressCount) {
   }
 }
 
-/** `childHasher` has absorbed everything that the children have in common. */
 function createNode(point, chainCode) {
-  return { point, childHasher: hmac.create(sha512, chainCode).update(encodePoint(point)) };
+  return { point, hashChild: createChildHasher(encodePoint(point), chainCode) };
 }
 
 /** BIP32's CKDpub. A tweak above the curve order (1 in 2^127) makes the library throw. */
-function deriveChild({ point, childHasher }, index) {
-  const indexBytes = new Uint8Array(4);
-  new DataView(indexBytes.buffer).setUint32(0, index);
-  const digest = childHasher.clone().update(indexBytes).digest();
+function deriveChild({ point, hashChild }, index) {
+  const digest = hashChild(index);
   return { point: addTweak(point, digest.subarray(0, 32)), chainCode: digest.subarray(32) };
 }
 
@@ -125,8 +140,7 @@ function* tweakTaprootKeys(internalKeys) {
   for (const internalKey of internalKeys) {
     yield;
     const evenKey = internalKey.Y % 2n === 0n ? internalKey : internalKey.negate();
-    const tweak = schnorr.utils.taggedHash('TapTweak', encodePoint(internalKey).subarray(1));
-    outputKeys.push(addTweak(evenKey, tweak));
+    outputKeys.push(addTweak(evenKey, getTaprootTweak(encodePoint(internalKey))));
   }
   return normalizeZ(Point, outputKeys);
 }

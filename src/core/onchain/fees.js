@@ -41,10 +41,6 @@ export function getInputFeeSat(addressType, feeRateSatVb) {
   return getFeeSat(INPUT_WEIGHTS[addressType] / 4, feeRateSatVb);
 }
 
-export function getScriptByteCount(addressType) {
-  return SCRIPT_BYTE_COUNTS[addressType];
-}
-
 /**
  * Tracks the size of a transaction while inputs are added and removed, in constant time per
  * input. `scriptByteCounts` are the script lengths of its outputs.
