@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@rnmapbox',
   'micro-packed',
+  '(.*/)?uint8array-tools',
+  'uuid',
 ];
 
 function createProject(platform) {

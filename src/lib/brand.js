@@ -24,3 +24,6 @@ export const getBrandSvg = (
   <path d="${BRAND_SHAPES.body}" fill="url(#${idPrefix}-body)"/>
   <path d="${BRAND_SHAPES.bolt}" fill="#fff" stroke="#fff" stroke-width="8" stroke-linejoin="round"/>
 </svg>`;
+
+/** The mark's width on the splash screen, in points. */
+export const SPLASH_MARK_SIZE = 120;

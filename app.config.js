@@ -1,0 +1,79 @@
+import packageJson from './package.json' with { type: 'json' };
+import { SPLASH_MARK_SIZE } from './src/lib/brand.js';
+import { COLORS_BY_SCHEME } from './src/lib/colors.js';
+
+const APPLICATION_ID = 'app.holdfast.wallet';
+const { light, dark } = COLORS_BY_SCHEME;
+
+export default {
+  name: 'Holdfast',
+  slug: 'holdfast',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  scheme: ['holdfast', 'bitcoin', 'lightning'],
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: false },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: light.background,
+    },
+    // Added by the project template or by libraries, and used by no feature.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: SPLASH_MARK_SIZE,
+        backgroundColor: light.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: dark.background },
+      },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Holdfast uses Face ID to unlock your wallet.' },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Holdfast uses the camera to scan payment QR codes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Holdfast shows places near you that accept bitcoin. Your position is not stored.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Holdfast uses Bluetooth to talk to your signing device.',
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: light.onchain }],
+    '@rnmapbox/maps',
+  ],
+};

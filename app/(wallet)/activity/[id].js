@@ -1,0 +1,1 @@
+export { ActivityDetailScreen as default } from '../../../src/components/activity/activity-detail-screen.js';

@@ -1,0 +1,1 @@
+export { ActivitySearchScreen as default } from '../../../src/components/activity/activity-search-screen.js';

@@ -1,0 +1,1 @@
+export { SavingsScreen as default } from '../../src/components/home/savings-screen.js';

@@ -1,0 +1,1 @@
+export { AddressTypeScreen as default } from '../../../src/components/settings/address-type-screen.js';

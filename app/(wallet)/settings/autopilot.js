@@ -1,0 +1,1 @@
+export { AutopilotScreen as default } from '../../../src/components/settings/autopilot-screen.js';

@@ -1,0 +1,9 @@
+export function createFakeClipboard() {
+  let content = '';
+  return {
+    getText: async () => content,
+    async setText(text) {
+      content = text;
+    },
+  };
+}

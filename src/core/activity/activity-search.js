@@ -1,0 +1,58 @@
+import { normalizeSearchText } from '../merchants/search-text.js';
+import { getActivityNote, getActivityTags } from './activity-feed.js';
+
+const GROUPED_NUMBER_PATTERN = /^[+−-]?[\d\s.,'’]+$/;
+
+// A shorter term would match inside almost every id.
+const MIN_ID_TERM_LENGTH = 6;
+
+const FILTER_PREDICATES = {
+  all: () => true,
+  sent: (activity) => activity.direction === 'out',
+  received: (activity) => activity.direction === 'in',
+  pending: (activity) => activity.status === 'pending',
+  onchain: (activity) => activity.layer === 'onchain',
+  lightning: (activity) => activity.layer === 'lightning',
+};
+
+/**
+ * Indexes `activities` once and returns the function that searches them. Each word of `query`
+ * must occur in the note, a tag, the amount, the id or the address, ignoring case and accents.
+ */
+export function createActivitySearch(activities, labelsByKey) {
+  const entries = activities.map((activity) => {
+    const tags = getActivityTags(activity, labelsByKey);
+    const words = `${getActivityNote(activity, labelsByKey)} ${tags.join(' ')}`;
+    return {
+      activity,
+      tags,
+      text: `${normalizeSearchText(words)} ${activity.amountSat}`,
+      ids: `${activity.txidOrHash} ${activity.address?.toLowerCase() ?? ''}`,
+    };
+  });
+
+  return function searchActivities({ query = '', filter = 'all', tag = null }) {
+    const terms = splitQuery(query);
+    const matchesFilter = FILTER_PREDICATES[filter];
+    return entries
+      .filter(
+        (entry) =>
+          matchesFilter(entry.activity) &&
+          (tag === null || entry.tags.includes(tag)) &&
+          terms.every((term) => containsTerm(entry, term)),
+      )
+      .map((entry) => entry.activity);
+  };
+}
+
+function splitQuery(query) {
+  const text = GROUPED_NUMBER_PATTERN.test(query)
+    ? query.replace(/\D/g, '')
+    : normalizeSearchText(query);
+  return text.split(/\s+/).filter(Boolean);
+}
+
+function containsTerm(entry, term) {
+  if (entry.text.includes(term)) return true;
+  return term.length >= MIN_ID_TERM_LENGTH && entry.ids.includes(term);
+}

@@ -1,0 +1,14 @@
+import { ExpoRoot } from 'expo-router';
+
+import { AppProviders } from './providers/app-providers.js';
+
+const routeContext = require.context('../app', true, /\.js$/);
+
+/** The app's component. Each entry point passes in the application built from its services. */
+export function Root({ application }) {
+  return (
+    <AppProviders application={application}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}
