@@ -1,0 +1,1 @@
+export { ShopScreen as default } from '../../../src/components/shop/shop-screen.js';

@@ -1,0 +1,1 @@
+export { MerchantSheet as default } from '../../src/components/map/merchant-sheet.js';

@@ -1,0 +1,1 @@
+export { StorefrontScreen as default } from '../../src/components/shop/storefront-screen.js';

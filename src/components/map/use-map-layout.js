@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useTabInsets } from '../common/use-tab-insets.js';
+import { PANEL_RADIUS } from './map-panel.js';
+
+// The search field, the suggestions and two rows.
+const PANEL_PEEK_HEIGHT = 286;
+const MIN_MAP_FRACTION = 0.44;
+
+/**
+ * The map extends under the panel as far as under the status bar, which puts the camera's centre
+ * in the middle of what is visible.
+ */
+export function useMapLayout() {
+  const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useTabInsets();
+  return useMemo(() => {
+    const collapsedTop = Math.max(height - bottom - PANEL_PEEK_HEIGHT, height * MIN_MAP_FRACTION);
+    const bottomInset = Math.max(top, PANEL_RADIUS);
+    return {
+      collapsedTop,
+      expandedTop: top + 8,
+      bottomInset,
+      mapSize: { width, height: collapsedTop + bottomInset },
+      visibleSize: { width, height: collapsedTop - top },
+    };
+  }, [width, height, top, bottom]);
+}
