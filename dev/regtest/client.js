@@ -1,4 +1,5 @@
 import { createChainClientFactory } from '../../src/core/chain/client-factory.js';
+import { MIN_CHANNEL_SAT } from '../../src/core/lightning/limits.js';
 
 /** The app accepts only encrypted addresses, so these names stand for the regtest server. */
 export const REGTEST_ESPLORA_URL = 'https://regtest.test/api';
@@ -56,7 +57,7 @@ export async function connectRegtest({ origin, openTlsSocket }) {
     services: {
       network: 'regtest',
       defaultServerUrl: REGTEST_ESPLORA_URL,
-      lightningPeers: [{ ...peer, name: 'Regtest peer' }],
+      lightningPeers: [{ ...peer, name: 'Regtest peer', minChannelSat: MIN_CHANNEL_SAT }],
       createChainClient: createChainClientFactory({
         fetch: fetchRegtest,
         openTlsSocket: openRegtestSocket,
