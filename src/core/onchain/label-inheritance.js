@@ -1,10 +1,9 @@
-import { getActivityId, getActivityTxid } from './activities.js';
+import { getActivityTxid } from './activities.js';
 import { forEachInSteps } from './steps.js';
 
 /**
  * Returns the `[labelKey, label]` entries to merge after the history has changed. The labels of a
- * replaced transaction and of its coins pass to the replacement, and the label of an address
- * passes to a payment that it receives.
+ * replaced transaction and of its coins pass to the replacement.
  *
  * A label passes when the link is new, or when the heir has no label at all. The second rule
  * completes an inheritance that the end of the process interrupted.
@@ -32,9 +31,6 @@ export function* findInheritedLabels({ history, previousHistory, labelsByKey }) 
   // Newest first, so that the latest version of a payment gives the label.
   yield* forEachInSteps(history.activities, (activity) => {
     if (activity.replacedById) inheritFromReplaced(activity);
-  });
-  yield* forEachInSteps(history.activities, ({ direction, address, txidOrHash }) => {
-    if (direction === 'in') inherit(`address:${address}`, getActivityId(txidOrHash), false);
   });
   return [...inheritedLabels];
 }
