@@ -9,6 +9,7 @@ const CAMERA_ANIMATION_MS = 450;
 // `onMapIdle` waits for the tiles, which would hold back the pins on a slow network.
 const CAMERA_SETTLE_MS = 120;
 const STYLE_TIMEOUT_MS = 12_000;
+const MIN_MAPBOX_ZOOM = 0;
 const ORNAMENT_MARGIN = 12;
 const LOGO_WIDTH = 88;
 
@@ -71,9 +72,12 @@ function LoadedMap(props) {
   function handleCameraChanged({ properties: { center, zoom } }) {
     if (!isStyleLoaded) return;
     clearTimeout(settleTimerRef.current);
+    const movedCamera = { lat: center[1], lon: center[0], zoom };
+    // The end of a move that the app asked for is not news.
+    if (isSameCamera(movedCamera, camera)) return;
     settleTimerRef.current = setTimeout(() => {
-      reportedCameraRef.current = { lat: center[1], lon: center[0], zoom };
-      onCameraChange(reportedCameraRef.current);
+      reportedCameraRef.current = movedCamera;
+      onCameraChange(movedCamera);
     }, CAMERA_SETTLE_MS);
   }
 
@@ -108,5 +112,10 @@ function LoadedMap(props) {
 }
 
 function convertCamera({ lat, lon, zoom }) {
-  return { centerCoordinate: [lon, lat], zoomLevel: Math.max(zoom, 0) };
+  return { centerCoordinate: [lon, lat], zoomLevel: Math.max(zoom, MIN_MAPBOX_ZOOM) };
+}
+
+function isSameCamera(first, second) {
+  const zoomDifference = first.zoom - Math.max(second.zoom, MIN_MAPBOX_ZOOM);
+  return Math.hypot(first.lat - second.lat, first.lon - second.lon, zoomDifference) < 1e-6;
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,7 +11,7 @@ import { Text } from '../common/text.js';
 import { formatDistance, getRoundDistanceMeters } from './distance.js';
 import { LocalMapDrawing } from './local-map-drawing.js';
 import { useMapColors } from './map-colors.js';
-import { useMapGesture } from './use-map-gesture.js';
+import { createMapGesture, IDENTITY_TRANSFORM } from './map-gesture.js';
 import { MAX_OUTLINE_ZOOM, useWorldOutline } from './use-world-outline.js';
 
 // Drawn beyond the view's edges, so that a pan uncovers map rather than background.
@@ -29,11 +29,12 @@ export function LocalMap({ camera, markers, size, position, bottomInset, onCamer
   const { formatNumber } = useFormat();
   const rings = useWorldOutline(camera.zoom);
   const viewport = useMemo(() => getViewport(camera, size, OVERSCAN_POINTS), [camera, size]);
-  const onTransformEnd = useCallback(
-    (finalTransform) => onCameraChange(transformCamera(camera, finalTransform)),
-    [camera, onCameraChange],
-  );
-  const { gesture, transform } = useMapGesture({ size, onTransformEnd });
+  const [transform, setTransform] = useState(IDENTITY_TRANSFORM);
+  const gesture = useMemo(() => {
+    const onTransformEnd = (lastTransform) =>
+      onCameraChange(transformCamera(camera, lastTransform));
+    return createMapGesture({ size, onTransform: setTransform, onTransformEnd });
+  }, [camera, size, onCameraChange]);
 
   const hasOutline = camera.zoom <= MAX_OUTLINE_ZOOM;
   const metersPerPoint = getMetersPerPoint(camera);
