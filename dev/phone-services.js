@@ -7,6 +7,7 @@ import { createLinks } from '../src/native/links.js';
 import { Scanner } from '../src/native/scanner.js';
 import { createScreenPrivacy } from '../src/native/screen-privacy.js';
 import { secureStore } from '../src/native/secure-store.js';
+import { StorefrontWebView } from '../src/native/storefront-web-view.js';
 import { getLocale } from '../src/native/system.js';
 
 export { openTlsSocket } from '../src/native/tls.js';
@@ -30,6 +31,6 @@ export function createPhoneServices({ chainId }) {
     files,
     links: createLinks(),
     screenPrivacy: createScreenPrivacy(),
-    nativeViews: { EngineHost, Scanner },
+    nativeViews: { EngineHost, Scanner, Storefront: StorefrontWebView },
   };
 }

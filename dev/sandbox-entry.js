@@ -5,13 +5,16 @@ import * as credentials from './fixtures/credentials.js';
 import * as hardwareFixtures from './fixtures/hardware-wallet.js';
 import * as walletFixtures from './fixtures/wallet.js';
 import { createSandbox } from './sandbox.js';
-import { createSandboxViews } from './views/sandbox-views.js';
+import { createStandInViews } from './views/stand-in-views.js';
 import { waitUntil } from './wait-until.js';
 
 /** An application in memory that the screenshot scenarios drive through `globalThis.holdfast`. */
 export function createSandboxApplication() {
   const sandbox = createSandbox({ locale: navigator.language });
-  sandbox.services.nativeViews = createSandboxViews(sandbox);
+  sandbox.services.nativeViews = createStandInViews({
+    camera: sandbox.services.camera,
+    orders: sandbox.orders,
+  });
   const application = createApplication(sandbox.services);
 
   globalThis.holdfast = {

@@ -19,6 +19,8 @@ import { createFakeSecureStore } from './fakes/secure-store.js';
 import { createFakeHaptics, createFakeSharing, createFakeSystem } from './fakes/system.js';
 import { createRegtestChain } from './regtest/chain.js';
 import { createInProcessChainClient } from './regtest/in-process-client.js';
+import { createDevStorefrontConfig } from './storefront/config.js';
+import { createOrderService } from './storefront/order-service.js';
 
 /** A stand-in for each capability of a phone other than its storage and network. */
 export function createFakePhoneServices(clock = createFakeClock()) {
@@ -54,6 +56,9 @@ export function createSandbox(serviceOverrides = {}) {
   const regtestChain = createRegtestChain({ clock });
   const chainClient = createInProcessChainClient(regtestChain);
   const fakeLightning = createFakeLightning({ clock, regtestChain });
+  const orders = createOrderService({
+    createInvoice: (request) => fakeLightning.createPayeeInvoice(request).encoded,
+  });
 
   const services = {
     ...createFakePhoneServices(clock),
@@ -67,6 +72,7 @@ export function createSandbox(serviceOverrides = {}) {
     createChainClient: () => chainClient,
     createLightningNode: fakeLightning.createNode,
     lightningPeers: FAKE_PEERS,
+    storefront: createDevStorefrontConfig(),
     ...serviceOverrides,
   };
 
@@ -76,7 +82,7 @@ export function createSandbox(serviceOverrides = {}) {
     services.connectivity.setConnected(!isOffline);
   }
 
-  return { services, regtestChain, chainClient, fakeLightning, setOffline };
+  return { services, regtestChain, chainClient, fakeLightning, orders, setOffline };
 }
 
 async function rejectRequest(url) {

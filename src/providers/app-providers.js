@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createFormatter } from '../lib/format.js';
 import { ApplicationContext } from './application.js';
 import { FormatterContext } from './format.js';
+import { ThemeProvider } from './theme.js';
 
 export function AppProviders({ application, children }) {
   const { services } = application;
@@ -17,7 +18,9 @@ export function AppProviders({ application, children }) {
         <GestureHandlerRootView style={styles.root}>
           {/* Outside every route guard, so that the node keeps running behind the lock screen. */}
           <EngineHost />
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <KeyboardProvider>
+            <ThemeProvider>{children}</ThemeProvider>
+          </KeyboardProvider>
         </GestureHandlerRootView>
       </FormatterContext>
     </ApplicationContext>

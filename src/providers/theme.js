@@ -1,10 +1,18 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { COLORS_BY_SCHEME } from '../lib/colors.js';
 
+const SchemeContext = createContext('light');
+
+export function ThemeProvider({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+}
+
 /** The colours of the system's light or dark appearance. */
 export function useTheme() {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useContext(SchemeContext);
   return { scheme, colors: COLORS_BY_SCHEME[scheme] };
 }
 

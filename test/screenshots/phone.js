@@ -2,7 +2,7 @@ import { TEST_PIN } from '../../dev/fixtures/credentials.js';
 
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 300_000;
-const SETTLE_DELAY_MS = 450;
+const SETTLE_DELAY_MS = 300;
 const COLOR_SCHEMES = ['light', 'dark'];
 const DEVICES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
@@ -43,6 +43,7 @@ export async function openPhone({ browser, appUrl, locale = 'en-US', getOutputPa
       await emulateDevice(device);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
+        await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({ path: getOutputPath(`${name}.${device.width}-${colorScheme}`) });
       }
@@ -61,6 +62,8 @@ export async function openPhone({ browser, appUrl, locale = 'en-US', getOutputPa
     for (const key of keys) await press(key);
   }
 
+  // Holds the bundler's sockets, so that a saved file does not reload the page.
+  await page.routeWebSocket(/./, () => {});
   await emulateDevice(DEVICES.at(-1));
   await page.goto(`${appUrl}/?sandbox`, { timeout: LOAD_TIMEOUT_MS });
   await page.getByRole('button', { name: 'Create wallet' }).waitFor({ timeout: LOAD_TIMEOUT_MS });

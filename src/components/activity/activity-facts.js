@@ -46,7 +46,7 @@ export function ActivityFacts({ activity }) {
         )}
         <CopyRow label={isOnchain ? 'Transaction' : 'Payment hash'} text={activity.txidOrHash} />
         {direction === 'out' && !!activity.preimage && (
-          <CopyRow label="Proof of payment" text={activity.preimage} />
+          <CopyRow label="Proof" text={activity.preimage} />
         )}
       </Section>
     </GlassCard>

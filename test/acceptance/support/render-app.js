@@ -4,12 +4,17 @@ import { act, getMockContext } from 'expo-router/testing-library';
 
 import { setUpWallet } from '../../../dev/fixtures/wallet.js';
 import { createSandbox } from '../../../dev/sandbox.js';
-import { createSandboxViews } from '../../../dev/views/sandbox-views.js';
+import { createStandInViews } from '../../../dev/views/stand-in-views.js';
 import { createApplication } from '../../../src/core/application.js';
 import { AppProviders } from '../../../src/providers/app-providers.js';
 
 const routeContext = getMockContext('app');
 const runningApplications = [];
+
+// The wallet runs outside React on real timers, so its updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 afterEach(async () => {
   await act(() =>
@@ -28,7 +33,10 @@ export async function renderApp({ sandbox = createSandbox(), wallet } = {}) {
     await runningApplications.pop().stop();
   }
   const { services } = sandbox;
-  services.nativeViews = { ...createSandboxViews(sandbox), ...services.nativeViews };
+  services.nativeViews = {
+    ...createStandInViews({ camera: services.camera, orders: sandbox.orders }),
+    ...services.nativeViews,
+  };
   const application = createApplication(services);
   runningApplications.push(application);
   await application.start();
