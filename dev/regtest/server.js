@@ -72,6 +72,7 @@ export async function startRegtestServer({
       chainId,
       tip: chain.getTip(),
       mempoolCount: chain.getMempoolTxids().length,
+      feeRates: chain.getFeeRates(),
       isOffline: isOffline(),
       peer: peer.address,
       electrum: { host, port: electrumServer.port, fingerprint: certificate.fingerprint },
