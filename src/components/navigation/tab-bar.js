@@ -11,6 +11,7 @@ import { PressTarget } from '../common/press-target.js';
 import { Text } from '../common/text.js';
 import { useTabInsets } from '../common/use-tab-insets.js';
 import { GlassView } from '../glass/glass-view.js';
+import { BottomFade } from './bottom-fade.js';
 
 const TABS_BY_ROUTE_NAME = {
   index: { label: 'Home', icon: Wallet },
@@ -22,9 +23,11 @@ const TABS_BY_ROUTE_NAME = {
 /** The floating pill of the tab navigator. */
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
-  const { tabBarOffset } = useTabInsets();
+  const insets = useTabInsets();
+  const isMapOpen = state.routes[state.index].name === 'map';
   return (
-    <View style={[styles.overlay, { bottom: tabBarOffset }]}>
+    <View style={[styles.overlay, { paddingBottom: insets.tabBarOffset }]}>
+      {!isMapOpen && <BottomFade height={insets.bottom} />}
       <GlassView role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS_BY_ROUTE_NAME[route.name];
@@ -55,8 +58,10 @@ export function TabBar({ state, navigation }) {
 const useStyles = createThemedStyles((colors) => ({
   overlay: {
     position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: PAGE_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

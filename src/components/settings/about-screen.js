@@ -48,7 +48,7 @@ export function AboutScreen() {
         <ListRow
           icon={MapIcon}
           title="Mapbox"
-          subtitle="Only on the Map tab: the area you look at, and a usage count. Your position and searches stay here."
+          subtitle="Only on the Map tab: the area you look at, which can show roughly where you are, and a usage count."
         />
         <ListRow
           icon={Gift}

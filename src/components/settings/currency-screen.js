@@ -21,7 +21,7 @@ export function CurrencyScreen() {
   return (
     <ChoiceSettingScreen
       title="Currency"
-      introduction="Prices come from your server. If it has none from the last hour, you see “—”."
+      introduction="Prices come from your server. A price that is over an hour old shows as a dash."
       settingName="fiatCode"
       options={OPTIONS}
     />

@@ -1,5 +1,5 @@
 const LONG_NOTE =
-  'Deposit for the flat on Rua das Flores, second instalment of three, agreed with the landlord on the phone last Tuesday, to be returned in full at the end of the lease unless something is broken by then';
+  'Deposit for the flat on Rua das Flores, second instalment of three, agreed with the landlady by the phone last Tuesday, to be returned in full at the end of the lease unless something is damaged';
 
 async function setUpHistory(phone) {
   await phone.setUpWallet({
