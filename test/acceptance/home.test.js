@@ -83,7 +83,8 @@ test('a note becomes the title of its row', async () => {
   await renderApp({ wallet: FUNDED_WALLET });
 
   await press(/^Received/);
-  await userEvent.paste(await screen.findByLabelText('Note'), 'Salary');
+  await press('Add a note');
+  await userEvent.paste(screen.getByLabelText('Note'), 'Salary');
   await press('Back');
 
   expect(await screen.findByRole('button', { name: /^Salary, \+100,000/ })).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bitcoin from 'lucide-react-native/icons/bitcoin';
 import Zap from 'lucide-react-native/icons/zap';
@@ -24,19 +25,31 @@ const MIN_AMOUNT_FONT_SIZE = 12;
 export function BalanceSplit() {
   const router = useRouter();
   const isOffline = useIsOffline();
+  const { formatNumber } = useFormat();
   const { onchainBalanceSat, lightningBalanceSat } = useBalances();
+
+  // Both cards share the size at which the larger amount fits. Below the minimum they stack.
+  const rowWidth = useWindowDimensions().width - 2 * PAGE_MARGIN;
+  const textWidth = (rowWidth - MIN_TARGET_SIZE) / 2 - GAP - 2 * CARD_PADDING;
+  const longestText = formatNumber(Math.max(onchainBalanceSat, lightningBalanceSat));
+  const fittingFontSize = getFittingFontSize(longestText, textWidth, MAX_AMOUNT_FONT_SIZE);
+  const isStacked = fittingFontSize < MIN_AMOUNT_FONT_SIZE;
+  const fontSize = isStacked ? MAX_AMOUNT_FONT_SIZE : fittingFontSize;
+
   return (
-    <View style={styles.split}>
+    <View style={[styles.split, !isStacked && styles.sideBySide]}>
       <BalanceCard
         title="Savings"
         icon={Bitcoin}
         color="onchain"
+        fontSize={fontSize}
+        style={isStacked ? styles.stackedTarget : styles.sideTarget}
         amountSat={onchainBalanceSat}
         onPress={() => router.navigate('/savings')}
       />
       <GlassIconButton
         label="Transfer to spending"
-        icon={ArrowRight}
+        icon={isStacked ? ArrowDown : ArrowRight}
         size={MIN_TARGET_SIZE}
         isDisabled={isOffline}
         onPress={() => router.navigate('/transfer')}
@@ -45,6 +58,8 @@ export function BalanceSplit() {
         title="Spending"
         icon={Zap}
         color="lightning"
+        fontSize={fontSize}
+        style={isStacked ? styles.stackedTarget : styles.sideTarget}
         amountSat={lightningBalanceSat}
         onPress={() => router.navigate('/spending')}
       />
@@ -52,18 +67,10 @@ export function BalanceSplit() {
   );
 }
 
-function BalanceCard({ title, icon, color, amountSat, onPress }) {
+function BalanceCard({ title, icon, color, amountSat, fontSize, style, onPress }) {
   const { formatNumber, formatSats } = useFormat();
-  const rowWidth = useWindowDimensions().width - 2 * PAGE_MARGIN;
-  const textWidth = (rowWidth - MIN_TARGET_SIZE) / 2 - GAP - 2 * CARD_PADDING;
-  const amountText = formatNumber(amountSat);
-  const fittingFontSize = getFittingFontSize(amountText, textWidth, MAX_AMOUNT_FONT_SIZE);
   return (
-    <PressTarget
-      aria-label={`${title}, ${formatSats(amountSat)}`}
-      onPress={onPress}
-      style={styles.target}
-    >
+    <PressTarget aria-label={`${title}, ${formatSats(amountSat)}`} onPress={onPress} style={style}>
       <GlassView style={styles.card}>
         <View style={styles.title}>
           <Icon icon={icon} size={15} color={color} />
@@ -71,12 +78,8 @@ function BalanceCard({ title, icon, color, amountSat, onPress }) {
             {title}
           </Text>
         </View>
-        <Text
-          variant="button"
-          maxFontSizeMultiplier={1}
-          style={{ fontSize: Math.max(fittingFontSize, MIN_AMOUNT_FONT_SIZE) }}
-        >
-          {amountText}
+        <Text variant="button" maxFontSizeMultiplier={1} style={{ fontSize }}>
+          {formatNumber(amountSat)}
         </Text>
       </GlassView>
     </PressTarget>
@@ -84,10 +87,11 @@ function BalanceCard({ title, icon, color, amountSat, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  split: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  target: { flex: 1, alignSelf: 'stretch' },
+  split: { alignItems: 'center', gap: GAP },
+  sideBySide: { flexDirection: 'row' },
+  sideTarget: { flex: 1 },
+  stackedTarget: { alignSelf: 'stretch' },
   card: {
-    flexGrow: 1,
     gap: 1,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
