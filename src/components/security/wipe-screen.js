@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import FileLock from 'lucide-react-native/icons/file-lock';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
@@ -19,12 +18,6 @@ import { ToggleRow } from '../common/toggle-row.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { GlassCard } from '../glass/glass-card.js';
 import { useRequirePin } from './use-require-pin.js';
-
-const BLOCKER_TITLES = {
-  PAYMENT_IN_FLIGHT: 'A payment is on its way',
-  CHANNEL_OPENING: 'A transfer to Spending is under way',
-  CHANNEL_FUNDS_IN_FLIGHT: 'Bitcoin is returning to Savings',
-};
 
 export function WipeScreen() {
   const { security } = useApplication();
@@ -62,15 +55,8 @@ export function WipeScreen() {
         title="Wipe this wallet?"
         message="This deletes your keys, history, notes, tags, settings and paired devices from this phone. Holdfast has no copy."
       />
-      {blockers.map(({ code, amountSat }, index) => (
-        <Notice
-          key={index}
-          role="alert"
-          icon={Hourglass}
-          color="destructive"
-          title={BLOCKER_TITLES[code]}
-          message={`A wipe now could lose ${formatSats(amountSat)}. Wait until it has finished.`}
-        />
+      {blockers.map(({ code, amountSat }) => (
+        <ErrorNotice key={code} error={{ code, details: { amountSat } }} />
       ))}
       <GlassCard hasRows>
         <Section hasDividers>

@@ -6,7 +6,8 @@ import { getBackupSettings, planSettingsImport } from './backup-settings.js';
 const LABELS_PER_COMMIT = 200;
 
 /** What a backup made now would hold. `labels` is the store's own Map, which iterates as entries. */
-export function collectContents({ services, settings, registry, labels, lightning }) {
+export async function collectContents({ services, settings, registry, labels, lightning }) {
+  const lightningData = await lightning.exportBackupData();
   const { wallets, devices } = registry.store.getState();
   return {
     createdAt: new Date(services.clock.now()).toISOString(),
@@ -15,7 +16,7 @@ export function collectContents({ services, settings, registry, labels, lightnin
     wallets: wallets.filter(({ kind }) => kind === 'hardware'),
     devices,
     labels: labels.store.getState().labelsByKey,
-    lightning: lightning.exportBackupData(),
+    lightning: lightningData,
   };
 }
 
@@ -24,14 +25,12 @@ export function collectContents({ services, settings, registry, labels, lightnin
  * changes nothing. Resolves with the settings that were held back for the PIN.
  */
 export async function mergeContents({ settings, registry, labels, lightning }, contents) {
-  // First, because it validates its own data and so can still refuse the file.
-  await lightning.importBackupData(contents.lightning);
-
   for (let offset = 0; offset < contents.labels.length; offset += LABELS_PER_COMMIT) {
     await labels.mergeLabels(contents.labels.slice(offset, offset + LABELS_PER_COMMIT));
     await yieldToEventLoop();
   }
   await mergeRegistry(registry, contents);
+  await lightning.importBackupData(contents.lightning);
 
   const { changes, protectedChanges } = planSettingsImport(settings, contents.settings);
   await settings.update(changes);

@@ -1,3 +1,4 @@
+import { validateBackupData } from '../lightning/backup-data.js';
 import {
   assertByteCount,
   deriveBackupKey,
@@ -22,7 +23,8 @@ export async function decodeBackupFile({ seed, network, bytes }) {
   const compressed = await openEnvelope({ backupKey: deriveBackupKey(seed, network), bytes });
   const reader = createRecordReader();
   await decompressLines(compressed, reader.readLine);
-  return reader.getContents();
+  const contents = reader.getContents();
+  return { ...contents, lightning: validateBackupData(contents.lightning) };
 }
 
 /** Lets the user pick a file: `{ name, bytes }`, or null. An oversized file is never read. */

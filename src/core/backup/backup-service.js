@@ -52,7 +52,7 @@ export function createBackupService(dependencies) {
   }
 
   async function refreshStatus() {
-    const contents = collectContents(dependencies);
+    const contents = await collectContents(dependencies);
     const isOutOfDate =
       record.exportedDigest === null
         ? hasUserData(contents)
@@ -101,7 +101,7 @@ export function createBackupService(dependencies) {
 
   /** Builds the file and opens the share sheet with it. */
   async function exportBackup() {
-    const contents = collectContents(dependencies);
+    const contents = await collectContents(dependencies);
     const bytes = await vault.withSeed(async (seed) => {
       const fileBytes = await encodeBackupFile({ seed, network, contents });
       // A file that cannot be read must fail now, while the phone still has the data.

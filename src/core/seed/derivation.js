@@ -7,10 +7,12 @@ import { getNetworkParameters } from '../networks.js';
 import { yieldToEventLoop } from '../scheduling.js';
 import { parseMnemonic } from './mnemonic.js';
 
-export const MAX_PASSPHRASE_LENGTH = 256;
-
+// With the words, the longest passphrase still fits one secure-storage item.
+const MAX_PASSPHRASE_LENGTH = 512;
 const MIN_SEED_BYTE_COUNT = 16;
 const MAX_SEED_BYTE_COUNT = 64;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+const SURROGATE = /[\ud800-\udfff]/;
 const PURPOSE_BY_ADDRESS_TYPE = { p2pkh: 44, 'p2sh-p2wpkh': 49, p2wpkh: 84, p2tr: 86 };
 
 /**
@@ -19,10 +21,10 @@ const PURPOSE_BY_ADDRESS_TYPE = { p2pkh: 44, 'p2sh-p2wpkh': 49, p2wpkh: 84, p2tr
  */
 export async function deriveSeed(mnemonic, passphrase) {
   const passphraseText = passphrase ?? '';
-  if (typeof passphraseText !== 'string' || passphraseText.length > MAX_PASSPHRASE_LENGTH) {
+  if (!isValidPassphrase(passphraseText)) {
     throw new WalletError(
       'PASSPHRASE_INVALID',
-      `passphrase is not a string of at most ${MAX_PASSPHRASE_LENGTH} characters`,
+      `passphrase is not well-formed text of at most ${MAX_PASSPHRASE_LENGTH} characters`,
       { maxLength: MAX_PASSPHRASE_LENGTH },
     );
   }
@@ -80,4 +82,12 @@ export async function deriveAccounts(seed, network) {
     await yieldToEventLoop();
   }
   return accounts;
+}
+
+function isValidPassphrase(passphrase) {
+  return (
+    typeof passphrase === 'string' &&
+    passphrase.length <= MAX_PASSPHRASE_LENGTH &&
+    !SURROGATE.test(passphrase.replace(SURROGATE_PAIRS, ''))
+  );
 }
