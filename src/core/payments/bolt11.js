@@ -13,6 +13,7 @@ const DEFAULT_EXPIRY_SECONDS = 3600;
 const SIGNATURE_WORD_COUNT = 104;
 const CHECKSUM_LENGTH = 6;
 const FIELD_HEADER_LENGTH = 3;
+const ROUTE_HOP_BYTE_COUNT = 51;
 const FIELD_WORD_COUNTS = { payment_hash: 52, payment_secret: 52, description_hash: 52, payee: 53 };
 // var_onion_optin, payment_secret, basic_mpp and option_payment_metadata.
 const SUPPORTED_REQUIRED_FEATURE_BITS = [8, 14, 16, 48];
@@ -44,10 +45,10 @@ export function decodeInvoice(text) {
     (description === null) !== (descriptionHash === null),
     'exactly one of description and description_hash is required',
   );
-  assertFeaturesSupported(getLetters(sections, 'feature_bits').slice(FIELD_HEADER_LENGTH));
+  assertFeaturesSupported(getFieldWords(findUniqueSection(sections, 'feature_bits')));
 
   const createdAtMs = getValue('timestamp') * 1000;
-  const expiryMs = (getValue('expiry') ?? DEFAULT_EXPIRY_SECONDS) * 1000;
+  const expiryMs = parseExpirySeconds(findUniqueSection(sections, 'expiry')) * 1000;
   return {
     encoded,
     invoicePrefix: `ln${getLetters(sections, 'coin_network')}`,
@@ -59,9 +60,7 @@ export function decodeInvoice(text) {
     payeeNodeId: verifySignature(encoded, getValue('payee')),
     createdAtMs,
     expiresAtMs: Math.min(createdAtMs + expiryMs, Number.MAX_SAFE_INTEGER),
-    routeHints: sections
-      .filter(({ name }) => name === 'route_hint')
-      .map(({ value }) => value.map(parseRouteHop)),
+    routeHints: sections.filter(({ name }) => name === 'route_hint').map(parseRouteHint),
   };
 }
 
@@ -78,7 +77,7 @@ function findUniqueSection(sections, name) {
   const [section, duplicate] = sections.filter((candidate) => candidate.name === name);
   assertValid(duplicate === undefined, `${name} appears more than once`);
   if (section && name in FIELD_WORD_COUNTS) {
-    const wordCount = section.letters.length - FIELD_HEADER_LENGTH;
+    const wordCount = getFieldWords(section).length;
     assertValid(wordCount === FIELD_WORD_COUNTS[name], `${name} has ${wordCount} words`);
   }
   return section;
@@ -86,6 +85,17 @@ function findUniqueSection(sections, name) {
 
 function getLetters(sections, name) {
   return findUniqueSection(sections, name)?.letters ?? '';
+}
+
+function getFieldWords(section) {
+  const letters = section?.letters.slice(FIELD_HEADER_LENGTH) ?? '';
+  return [...letters].map((letter) => BECH32_ALPHABET.indexOf(letter));
+}
+
+/** The decoder's own value is NaN for a field with many leading zeros. */
+function parseExpirySeconds(section) {
+  if (!section) return DEFAULT_EXPIRY_SECONDS;
+  return getFieldWords(section).reduce((total, word) => total * 32 + word, 0);
 }
 
 function parseAmountMsat(digits) {
@@ -98,20 +108,21 @@ function parseAmountMsat(digits) {
   return amountMsat;
 }
 
-function parseRouteHop(hop) {
-  assertValid(Number.isInteger(hop.cltv_expiry_delta), 'route_hint is truncated');
-  return {
+function parseRouteHint(section) {
+  const byteCount = Math.floor((getFieldWords(section).length * 5) / 8);
+  assertValid(byteCount % ROUTE_HOP_BYTE_COUNT === 0, `route_hint has ${byteCount} bytes`);
+  return section.value.map((hop) => ({
     nodeId: hop.pubkey,
     shortChannelId: hop.short_channel_id,
     feeBaseMsat: hop.fee_base_msat,
     feeProportionalMillionths: hop.fee_proportional_millionths,
     cltvExpiryDelta: hop.cltv_expiry_delta,
-  };
+  }));
 }
 
 /** An even feature bit is a requirement; an odd one may be ignored. */
-function assertFeaturesSupported(letters) {
-  const bits = toBitString([...letters].map((letter) => BECH32_ALPHABET.indexOf(letter)));
+function assertFeaturesSupported(words) {
+  const bits = toBitString(words);
   for (let bit = 0; bit < bits.length; bit += 2) {
     if (bits[bits.length - 1 - bit] === '1' && !SUPPORTED_REQUIRED_FEATURE_BITS.includes(bit)) {
       throw new WalletError(

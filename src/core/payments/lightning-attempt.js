@@ -103,6 +103,7 @@ export function createLightningAttempt({ clock, lightning, quickPay, labels }, p
     layer: 'lightning',
     walletId: HOT_WALLET_ID,
     activityId,
+    paymentHash,
     amountSat,
     successMessage,
     store,

@@ -24,11 +24,11 @@ export function hasLightningDestination(request) {
 
 /**
  * Why Lightning cannot pay now: 'paid', 'inFlight', 'expired', 'unavailable' or 'balance'; or
- * null when it can. `activity` is an earlier payment of the same invoice, or null.
+ * null when it can. `paymentStatus` is that of an earlier payment of the same invoice, or null.
  */
-export function getLightningBlocker({ invoice, amountSat, activity, lightningState, nowMs }) {
-  if (activity?.direction === 'out' && activity.status === 'confirmed') return 'paid';
-  if (activity?.direction === 'out' && activity.status === 'pending') return 'inFlight';
+export function getLightningBlocker({ invoice, amountSat, paymentStatus, lightningState, nowMs }) {
+  if (paymentStatus === 'confirmed') return 'paid';
+  if (paymentStatus === 'pending') return 'inFlight';
   if (invoice && nowMs >= invoice.expiresAtMs) return 'expired';
   if (lightningState.status === 'unavailable') return 'unavailable';
   return lightningState.canSendSat < (amountSat ?? 1) ? 'balance' : null;

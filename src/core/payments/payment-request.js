@@ -112,7 +112,6 @@ function parseIdentifier(identifier, network) {
 }
 
 function parseLightningIdentifier(identifier, network) {
-  assertSupportedIdentifier(identifier);
   if (/^lnurlp:/i.test(identifier)) {
     return { lnurlEndpoint: parseLnurlUrl(identifier.replace(/^lnurlp:\/*/i, 'https://')) };
   }
@@ -120,6 +119,7 @@ function parseLightningIdentifier(identifier, network) {
   if (lnurlEndpoint) return { lnurlEndpoint };
   if (/^lnurl1/i.test(identifier)) return { lnurlEndpoint: decodeLnurl(identifier) };
   if (INVOICE_SHAPE.test(identifier)) return { invoice: parseInvoice(identifier, network) };
+  assertSupportedIdentifier(identifier);
   throw new WalletError('REQUEST_UNRECOGNIZED', 'text is no address, invoice or LNURL');
 }
 

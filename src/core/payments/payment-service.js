@@ -63,6 +63,20 @@ export function createPaymentService({ services, settings, lightning, quickPay, 
     return () => store.setState({ draft: null, isFlowOpen: false });
   }
 
+  /**
+   * 'pending', 'confirmed' or 'failed' for an invoice that the user has paid, and otherwise null.
+   * A payment that waits for a route has no activity yet, and is pending all the same.
+   */
+  function getPaymentStatus(paymentHash) {
+    const isStarting = [...attempts].some(
+      (attempt) =>
+        attempt.paymentHash === paymentHash && attempt.store.getState().status === 'sending',
+    );
+    if (isStarting) return 'pending';
+    const activity = lightning.getActivity(paymentHash);
+    return activity?.direction === 'out' ? activity.status : null;
+  }
+
   function trackAttempt(attempt) {
     attempts.add(attempt);
     return attempt;
@@ -74,6 +88,7 @@ export function createPaymentService({ services, settings, lightning, quickPay, 
     openDraft,
     updateDraft,
     openFlow,
+    getPaymentStatus,
     fetchPayTerms: (endpoint) => fetchPayTerms({ fetch: services.fetch, endpoint }),
     fetchPayInvoice: ({ terms, amountSat }) =>
       fetchPayInvoice({ fetch: services.fetch, network, terms, amountSat }),

@@ -6,7 +6,7 @@ const PATTERNS_BY_KIND = {
   silentPayment: /^t?sp1[a-z0-9]+$/i,
   dnsName: /^₿.+@/,
   nodeUri: /^0[23][0-9a-f]{64}(@|$)/i,
-  privateKey: /^([xyztuv]prv[0-9a-z]{100,}|[5KL][0-9a-z]{50,51})$/i,
+  privateKey: /^([xyztuv]prv[0-9A-Za-z]{100,}|[5KL][0-9A-Za-z]{50,51})$/,
   extendedPublicKey: /^[xyztuv]pub[0-9a-z]{100,}$/i,
   lnurlWithdraw: /^lnurlw:/i,
   lnurlChannel: /^lnurlc:/i,

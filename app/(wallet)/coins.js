@@ -1,0 +1,1 @@
+export { CoinsScreen as default } from '../../src/components/coins/coins-screen.js';

@@ -1,0 +1,1 @@
+export { SendLayout as default } from '../../../src/components/send/send-layout.js';

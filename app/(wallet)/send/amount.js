@@ -1,0 +1,1 @@
+export { AmountScreen as default } from '../../../src/components/send/amount-screen.js';

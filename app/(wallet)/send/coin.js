@@ -1,0 +1,1 @@
+export { CoinScreen as default } from '../../../src/components/coins/coin-screen.js';

@@ -1,0 +1,1 @@
+export { CoinControlScreen as default } from '../../../src/components/coins/coin-control-screen.js';

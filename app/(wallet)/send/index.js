@@ -1,0 +1,1 @@
+export { RecipientScreen as default } from '../../../src/components/send/recipient-screen.js';

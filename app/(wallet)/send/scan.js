@@ -1,0 +1,1 @@
+export { ScanStep as default } from '../../../src/components/send/scan-step.js';

@@ -1,0 +1,1 @@
+export { SourceScreen as default } from '../../../src/components/send/source-screen.js';

@@ -1,0 +1,56 @@
+import Link from 'lucide-react-native/icons/link';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { StyleSheet, View } from 'react-native';
+
+import { useFiat } from '../../providers/fiat.js';
+import { useFormat } from '../../providers/format.js';
+import { Notice } from '../common/notice.js';
+import { Text } from '../common/text.js';
+import { GlassCard } from '../glass/glass-card.js';
+
+const SOURCE_NOTICES = {
+  shop: { icon: ShoppingBag, title: 'From the Shop', message: 'Check that it matches your order.' },
+  link: { icon: Link, title: 'From a link', message: 'Pay only if you expected this request.' },
+};
+
+/** Marks a request that the user did not scan or paste. */
+export function SourceNotice({ source }) {
+  return source in SOURCE_NOTICES ? <Notice accessible {...SOURCE_NOTICES[source]} /> : null;
+}
+
+/** The destination. The payee wrote `note`, so it stands apart, below what the wallet verified. */
+export function RecipientCard({ note, children }) {
+  return (
+    <GlassCard style={styles.card}>
+      <View accessible style={styles.field}>
+        <Text variant="caption" color="muted">
+          To
+        </Text>
+        {children}
+      </View>
+      {!!note && (
+        <View accessible style={styles.field}>
+          <Text variant="caption" color="muted">
+            Their note
+          </Text>
+          <Text>{note}</Text>
+        </View>
+      )}
+    </GlassCard>
+  );
+}
+
+/** Returns a function that writes an amount as '564 sats · $0.54', or in sats alone with no price. */
+export function useFormatWithFiat() {
+  const { formatSats } = useFormat();
+  const { formatFiat, fiatPerBtc } = useFiat();
+  return (amountSat) =>
+    fiatPerBtc === null
+      ? formatSats(amountSat)
+      : `${formatSats(amountSat)} · ${formatFiat(amountSat)}`;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  field: { gap: 3 },
+});
