@@ -20,7 +20,7 @@ export function DeviceScreen() {
   const records = useHardwareWallets().filter((record) => record.deviceId === deviceId);
   if (!device) return <NotPairedScreen />;
 
-  const openRoute = (pathname, params) => router.push({ pathname, params });
+  const openRoute = (pathname, params) => router.navigate({ pathname, params });
   return (
     <Screen title={device.label}>
       <DeviceIllustration displayText={device.model} isCompact />

@@ -34,7 +34,7 @@ export function DevicesScreen() {
               title={label}
               subtitle={`${model} · ${formatCount(countWallets(id), 'wallet')}`}
               onPress={() =>
-                router.push({ pathname: '/settings/devices/device', params: { deviceId: id } })
+                router.navigate({ pathname: '/settings/devices/device', params: { deviceId: id } })
               }
             />
           ))}

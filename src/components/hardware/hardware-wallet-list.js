@@ -16,7 +16,7 @@ export function HardwareWalletList() {
           key={record.id}
           record={record}
           onPress={() =>
-            router.push({ pathname: '/hardware/[walletId]', params: { walletId: record.id } })
+            router.navigate({ pathname: '/hardware/[walletId]', params: { walletId: record.id } })
           }
         />
       ))}

@@ -23,7 +23,9 @@ export function HardwareWalletScreen() {
       icon={Ellipsis}
       label="Wallet details"
       size={HEADER_BUTTON_SIZE}
-      onPress={() => router.push({ pathname: '/settings/devices/wallet', params: { walletId } })}
+      onPress={() =>
+        router.navigate({ pathname: '/settings/devices/wallet', params: { walletId } })
+      }
     />
   );
   return (

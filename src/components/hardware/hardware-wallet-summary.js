@@ -51,13 +51,13 @@ export function HardwareWalletSummary({ record, wallet }) {
           icon={ArrowDownLeft}
           label="Receive"
           showsLabel
-          onPress={() => router.push({ pathname: '/receive', params })}
+          onPress={() => router.navigate({ pathname: '/receive', params })}
         />
         <GlassIconButton
           icon={Coins}
           label="Coins"
           showsLabel
-          onPress={() => router.push({ pathname: '/coins', params })}
+          onPress={() => router.navigate({ pathname: '/coins', params })}
         />
       </View>
       <ScanStatus scan={scan} onRetry={() => wallet.sync()} />

@@ -9,7 +9,7 @@ export function PairButton(props) {
     <GlassButton
       label="Pair a device"
       icon={Bluetooth}
-      onPress={() => router.push('/pair')}
+      onPress={() => router.navigate('/pair')}
       {...props}
     />
   );

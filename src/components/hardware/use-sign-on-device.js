@@ -36,7 +36,7 @@ export function useSignOnDevice() {
     if (getApprovalRequest()) return null;
     return new Promise((resolve) => {
       requestRef.current = createApprovalRequest({ wallet, plan, onSettled: resolve });
-      router.push('/device-approval');
+      router.navigate('/device-approval');
     });
   };
 }

@@ -18,7 +18,7 @@ export function WalletDetailsScreen() {
   const device = usePairedDevice(record?.deviceId);
   if (!record) return <NotPairedScreen />;
 
-  const openRoute = (pathname) => router.push({ pathname, params: { walletId } });
+  const openRoute = (pathname) => router.navigate({ pathname, params: { walletId } });
   return (
     <Screen title="Wallet details">
       <GlassCard hasRows>

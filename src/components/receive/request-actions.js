@@ -27,7 +27,7 @@ export function RequestActions({ text }) {
           icon={Pencil}
           label="Edit amount and note"
           size={BUTTON_HEIGHT}
-          onPress={() => router.push('/receive/edit')}
+          onPress={() => router.navigate('/receive/edit')}
         />
         <GlassButton
           label={isCopied ? 'Copied' : 'Copy'}

@@ -20,7 +20,7 @@ export function RequestSummary({ request: { amountSat, note } }) {
       <Chip
         label={note ? 'Add amount' : 'Add amount or note'}
         icon={Plus}
-        onPress={() => router.push('/receive/edit')}
+        onPress={() => router.navigate('/receive/edit')}
       />
       {!!note && (
         <Text variant="label" color="muted" isCentered>

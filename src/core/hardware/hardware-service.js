@@ -3,9 +3,12 @@ import { assertWalletIsOpen, readIdentity } from './device-identity.js';
 import { createDeviceLink } from './device-link.js';
 import { getWalletPolicy } from './hardware-signer.js';
 import { createPairingRecords } from './pairing-records.js';
+import { buildPsbt } from './psbt.js';
 
-export const READ_TIMEOUT_MS = 30_000;
+const READ_TIMEOUT_MS = 30_000;
 export const APPROVAL_TIMEOUT_MS = 5 * 60_000;
+// The device fetches each input and its previous transaction in hundreds of small exchanges.
+const INPUT_TIMEOUT_MS = 30_000;
 
 /**
  * Pairs signing devices and uses them through `services.hardwareSigner`. Each operation takes an
@@ -45,11 +48,25 @@ export function createHardwareService({ services, registry }) {
     }
   }
 
+  /** The signer for an on-chain wallet's `signPlan`, which verifies what the device returns. */
+  function createSigner({ walletId, signal, onPrompt }) {
+    async function signPlan(plan) {
+      const wallet = getHardwareWallet(walletId);
+      const psbt = await buildPsbt(plan);
+      const timeoutMs = APPROVAL_TIMEOUT_MS + plan.inputs.length * INPUT_TIMEOUT_MS;
+      return requestApproval({ wallet, signal, onPrompt, timeoutMs }, (session, policy) =>
+        session.signPsbt({ policy, psbt }),
+      );
+    }
+    return { signPlan };
+  }
+
   return {
     ...records,
     searchDevices: link.searchDevices,
     readDevice,
     verifyAddress,
+    createSigner,
     stop: link.cancelAll,
   };
 }
