@@ -16,11 +16,7 @@ const FIELDS_BY_KIND = {
  * Sums the balance `items` that Savings does not hold. The node and the on-chain wallet learn of a
  * transaction at different moments, so the on-chain wallet alone decides which side has the funds:
  * they enter Spending when it has the funding transaction, and leave when it has the transaction
- * that pays them back.
- *
- * `savings` is the on-chain wallet's view, as Sets: `txids` of its pending and confirmed
- * transactions, `reservedTxids` of funding transactions whose coins it still counts, and
- * `repaidChannelIds` of channels whose funding output one of its transactions spends.
+ * that pays them back. `savings` is a `createSavingsView`.
  */
 export function computeBalanceBreakdown({ items, channels, savings }) {
   const breakdown = { ...EMPTY_BREAKDOWN };
@@ -39,11 +35,10 @@ export function sumBreakdown(breakdown) {
 
 /** Whether the funds of `item` have not left Savings yet, or have already arrived in it. */
 export function isHeldBySavings(item, channel, savings) {
+  if (item.fundingTxid !== null && !savings.hasTransaction(item.fundingTxid)) return true;
+  if (item.savingsTxids.some(savings.hasTransaction)) return true;
   return (
-    (item.fundingTxid !== null && !savings.txids.has(item.fundingTxid)) ||
-    savings.reservedTxids.has(channel?.fundingTxid) ||
-    savings.repaidChannelIds.has(item.channelId) ||
-    item.savingsTxids.some((txid) => savings.txids.has(txid))
+    Boolean(channel) && (savings.holdsFunding(channel) || savings.hasClosingTransaction(channel))
   );
 }
 

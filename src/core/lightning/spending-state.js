@@ -37,15 +37,10 @@ const INITIAL_STATE = {
 export function createSpendingState({ database, clock, hotWallet }) {
   const store = createStore(() => INITIAL_STATE);
   const history = createPaymentHistory();
+  const savings = createSavingsView(hotWallet);
   let summary = EMPTY_SUMMARY;
   let storedSummaryJson = null;
   let recovery = EMPTY_RECOVERY;
-
-  const savingsView = createSavingsView({
-    hotWallet,
-    getChannels: () => summary.channels,
-    onChange: () => publish(),
-  });
 
   const summaryWrite = createCoalescedTask(async () => {
     const recentPayments = history
@@ -107,7 +102,6 @@ export function createSpendingState({ database, clock, hotWallet }) {
 
   function publish(changes = {}) {
     const { channels, balances } = summary;
-    const savings = savingsView.getSavings();
     const { view, items: recoveryItems, transfers } = describeRecovery(recovery, channels);
     const items = [
       ...balances.items,

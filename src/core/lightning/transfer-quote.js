@@ -15,10 +15,26 @@ export function estimateCloseFeeSat({ feeRateSatVb, isForced }) {
   return Math.ceil((isForced ? FORCE_CLOSE_VSIZE : COOPERATIVE_CLOSE_VSIZE) * feeRateSatVb);
 }
 
+export function getMinTransferSat(peer) {
+  return Math.max(MIN_CHANNEL_SAT, peer.minChannelSat ?? 0);
+}
+
+/**
+ * The peer of an existing channel, since a transfer extends Spending. Otherwise the first of
+ * `bundledPeers` that takes `maxSat`, or the one with the lowest minimum.
+ */
+export function selectDefaultPeer({ bundledPeers, channels, maxSat }) {
+  const channelPeers = channels
+    .filter(({ state, peer }) => state !== 'closing' && peer)
+    .map(({ peer }) => ({ ...bundledPeers.find(({ nodeId }) => nodeId === peer.nodeId), ...peer }));
+  const peers = [...channelPeers, ...bundledPeers];
+  const minSat = Math.min(...peers.map(getMinTransferSat));
+  return peers.find((peer) => getMinTransferSat(peer) <= Math.max(maxSat, minSat));
+}
+
 /** Prices a transfer to Spending from local data. Nothing is written and no peer is contacted. */
 export function createTransferQuoter({ hotWallet, getSummary }) {
   const getFeeReserveSat = () => getAnchorReserveTopUpSat(getSummary().balances.anchorReserveSat);
-  const getMinSat = (peer) => Math.max(MIN_CHANNEL_SAT, peer.minChannelSat ?? 0);
 
   function planPreview(options) {
     const feeReserveSat = getFeeReserveSat();
@@ -38,14 +54,14 @@ export function createTransferQuoter({ hotWallet, getSummary }) {
     }
   }
 
-  /** The amounts that `peer` can be sent, and the Savings that cannot fund a channel. */
-  async function getTransferRange({ peer, feeRateSatVb }) {
+  /** The largest transfer, and the Savings that cannot fund a channel. */
+  async function getTransferLimits({ feeRateSatVb }) {
     const affordableSat = await getAffordableSat(feeRateSatVb);
     const remainingCapacitySat = getRemainingCapacitySat(getSummary().channels);
     const utxos = hotWallet.store.getState().utxos.filter(({ frozen }) => !frozen);
     const isLegacy = ({ addressType }) => addressType === 'p2pkh';
     return {
-      minSat: getMinSat(peer),
+      feeReserveSat: getFeeReserveSat(),
       maxSat: Math.min(affordableSat, remainingCapacitySat),
       remainingCapacitySat,
       legacySat: sumValues(utxos.filter(isLegacy)),
@@ -55,7 +71,7 @@ export function createTransferQuoter({ hotWallet, getSummary }) {
 
   /** Every cost of moving `amountSat` into a channel with `peer`. `startTransfer` holds to it. */
   async function quoteTransfer({ peer, amountSat, feeRateSatVb }) {
-    const minimumSat = getMinSat(peer);
+    const minimumSat = getMinTransferSat(peer);
     if (amountSat < minimumSat) {
       const message = `amountSat ${amountSat} is below the minimum of ${minimumSat}`;
       throw new WalletError('CHANNEL_TOO_SMALL', message, { minimumSat });
@@ -83,7 +99,7 @@ export function createTransferQuoter({ hotWallet, getSummary }) {
     });
   }
 
-  return { getTransferRange, quoteTransfer };
+  return { getTransferLimits, quoteTransfer };
 }
 
 function sumValues(utxos) {

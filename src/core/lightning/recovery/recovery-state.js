@@ -118,6 +118,7 @@ export function describeRecovery(recovery, ownChannels) {
     }));
   const view = {
     hasSearched: recovery.outputSearchAtMs !== null,
+    isChecking: channels.some(({ stage }) => stage === 'unchecked'),
     isPostponed: recovery.isPostponed,
     errorCode: recovery.errorCode,
     channels: channels.filter(({ stage }) => !HIDDEN_STAGES.includes(stage)),

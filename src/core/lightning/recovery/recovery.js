@@ -96,8 +96,8 @@ export async function loadRecovery(dependencies) {
     const savingsTxids = [...new Set([...channel.savingsTxids, sweep.txid])];
     await updateChannel(channel, { savingsTxids });
     await chain.client.broadcastTransaction(sweep.transactionHex);
+    await hotWallet.addTransaction(sweep.transactionHex);
     await updateChannel(channel, { stage: 'sweeping' });
-    await hotWallet.sync();
   }
 
   /** Returns null while the fee would take more than the user receives. */
@@ -201,11 +201,11 @@ export async function loadRecovery(dependencies) {
       checkTask.run();
     },
 
-    /** The user's consent to close the channels with `channelIds`. */
+    /** Stores the user's consent to close the channels with `channelIds`, then asks their peers. */
     async approveRecovery(channelIds) {
       const isListed = ({ id }) => channelIds.includes(id);
       await update((current) => updateChannels(current, isListed, { isApproved: true }));
-      await checkNow();
+      checkNow();
     },
 
     /** The user's consent to close every lost channel with `peer`, known or not. */
@@ -217,7 +217,7 @@ export async function loadRecovery(dependencies) {
         const updated = updatePeers(addPeers(current, [peer]), isPeer, { ...peer, ...request });
         return updateChannels(updated, (channel) => isPeer(channel.peer), { peer, ...request });
       });
-      await checkNow();
+      checkNow();
     },
 
     /** Call before any other connection to `peer`: connecting closes the lost channels with it. */

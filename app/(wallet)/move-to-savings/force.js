@@ -1,0 +1,1 @@
+export { ForceCloseScreen as default } from '../../../src/components/transfer/force-close-screen.js';

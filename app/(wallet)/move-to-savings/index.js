@@ -1,0 +1,1 @@
+export { MoveToSavingsScreen as default } from '../../../src/components/transfer/move-to-savings-screen.js';

@@ -1,0 +1,1 @@
+export { CloseStatusScreen as default } from '../../../src/components/transfer/close-status-screen.js';

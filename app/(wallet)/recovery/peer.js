@@ -1,0 +1,1 @@
+export { RecoveryPeerScreen as default } from '../../../src/components/recovery/recovery-peer-screen.js';

@@ -1,0 +1,1 @@
+export { ApprovePeerScreen as default } from '../../../src/components/spending/approve-peer-screen.js';

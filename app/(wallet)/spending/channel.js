@@ -1,0 +1,1 @@
+export { ChannelScreen as default } from '../../../src/components/spending/channel-screen.js';

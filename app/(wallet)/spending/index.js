@@ -1,0 +1,1 @@
+export { SpendingScreen as default } from '../../../src/components/spending/spending-screen.js';

@@ -1,0 +1,1 @@
+export { ReservesScreen as default } from '../../../src/components/spending/reserves-screen.js';

@@ -1,0 +1,1 @@
+export { TransferLayout as default } from '../../../src/components/transfer/transfer-layout.js';

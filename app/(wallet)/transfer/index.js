@@ -1,0 +1,1 @@
+export { TransferScreen as default } from '../../../src/components/transfer/transfer-screen.js';

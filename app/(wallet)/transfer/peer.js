@@ -1,0 +1,1 @@
+export { PeerScreen as default } from '../../../src/components/transfer/peer-screen.js';

@@ -1,0 +1,1 @@
+export { TransferStatusScreen as default } from '../../../src/components/transfer/transfer-status-screen.js';

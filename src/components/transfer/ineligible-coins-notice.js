@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../providers/format.js';
+import { Notice } from '../common/notice.js';
+
+/** Explains the part of Savings that cannot fund a channel. */
+export function IneligibleCoinsNotice({ limits: { legacySat, unconfirmedSat } }) {
+  const { formatSats } = useFormat();
+  if (legacySat === 0 && unconfirmedSat === 0) return null;
+  return (
+    <View style={styles.notices}>
+      {unconfirmedSat > 0 && (
+        <Notice
+          title={`${formatSats(unconfirmedSat)} are still confirming`}
+          message="You can transfer them after one confirmation."
+        />
+      )}
+      {legacySat > 0 && (
+        <Notice
+          title={`${formatSats(legacySat)} are on Legacy addresses`}
+          message="Those can't open a channel safely. Send them to a SegWit address of your own first."
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { alignSelf: 'stretch', gap: 8, paddingTop: 8 },
+});

@@ -1,0 +1,131 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useState } from 'react';
+
+import { useIsOffline } from '../../providers/application.js';
+import { useFormat } from '../../providers/format.js';
+import { AmountDisplay } from '../common/amount-display.js';
+import { ChoiceRow } from '../common/choice-row.js';
+import { DetailRow } from '../common/detail-row.js';
+import { ErrorNotice, Notice } from '../common/notice.js';
+import { Screen } from '../common/screen.js';
+import { Section } from '../common/section.js';
+import { EmptyState, StatusView } from '../common/status-view.js';
+import { Text } from '../common/text.js';
+import { GlassButton } from '../glass/glass-button.js';
+import { NodeStatusNotice } from '../spending/node-status-notice.js';
+import { usePeerNames, useSpending } from '../spending/use-spending.js';
+import { useChannelClose } from './use-channel-close.js';
+
+const TITLE = 'Move to savings';
+
+/** Closes channels together with their peers. `channelId` limits the choice to one. */
+export function MoveToSavingsScreen() {
+  const { channelId } = useLocalSearchParams();
+  const isOffline = useIsOffline();
+  const isReady = useSpending(({ status }) => status === 'ready');
+  const channels = useSpending((state) => state.channels).filter(
+    ({ id, state }) => state === 'open' && (!channelId || id === channelId),
+  );
+  const [excludedIds, setExcludedIds] = useState([]);
+  const connectedChannels = channels.filter(({ isPeerConnected }) => isPeerConnected);
+  const selectedChannels = connectedChannels.filter(({ id }) => !excludedIds.includes(id));
+  const close = useChannelClose({ channels: selectedChannels, isForced: false });
+  const shownChannels = connectedChannels.length > 0 ? selectedChannels : channels;
+
+  if (channels.length === 0) {
+    return (
+      <Screen title={TITLE} leading="close">
+        {close.isPending ? (
+          <StatusView isBusy />
+        ) : (
+          <EmptyState icon={Zap} title="Nothing to move" message="Spending has no open channel." />
+        )}
+      </Screen>
+    );
+  }
+
+  const toggleChannel = (id) =>
+    setExcludedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
+
+  return (
+    <Screen
+      title={TITLE}
+      leading="close"
+      footer={
+        <GlassButton
+          label="Confirm with PIN"
+          icon={Lock}
+          isDisabled={selectedChannels.length === 0 || isOffline || !isReady}
+          isBusy={close.isPending}
+          onPress={() => close.run()}
+        />
+      }
+    >
+      <AmountDisplay
+        label="To Savings"
+        amountSat={shownChannels.reduce((sum, { localSat }) => sum + localSat, 0)}
+      />
+      <NodeStatusNotice />
+      <ErrorNotice error={close.error} />
+      {isReady &&
+        !isOffline &&
+        channels
+          .filter(({ isPeerConnected }) => !isPeerConnected)
+          .map((channel) => <OfflinePeerNotice key={channel.id} channel={channel} />)}
+      {channels.length > 1 && (
+        <ChannelChoices
+          channels={connectedChannels}
+          selectedChannels={selectedChannels}
+          onToggle={toggleChannel}
+        />
+      )}
+      <Section hasDividers>
+        <DetailRow label="Network fee" value={close.feeText} />
+        <DetailRow label="Confirms in" value="about an hour" />
+      </Section>
+      <Text variant="caption" color="muted">
+        A channel moves as a whole and then closes. The fee comes out of its balance.
+      </Text>
+    </Screen>
+  );
+}
+
+function ChannelChoices({ channels, selectedChannels, onToggle }) {
+  const { formatSats } = useFormat();
+  const getPeerName = usePeerNames();
+  if (channels.length === 0) return null;
+  return (
+    <Section title="Channels to close" hasDividers>
+      {channels.map((channel) => (
+        <ChoiceRow
+          key={channel.id}
+          role="checkbox"
+          title={getPeerName(channel.peerNodeId)}
+          subtitle={formatSats(channel.localSat)}
+          isSelected={selectedChannels.includes(channel)}
+          onPress={() => onToggle(channel.id)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function OfflinePeerNotice({ channel }) {
+  const router = useRouter();
+  return (
+    <Notice
+      icon={ZapOff}
+      color="destructive"
+      title={`${usePeerNames()(channel.peerNodeId)} is offline`}
+      message="Try again later, or force close its channel"
+      onPress={() =>
+        router.navigate({ pathname: '/move-to-savings/force', params: { channelId: channel.id } })
+      }
+    />
+  );
+}
