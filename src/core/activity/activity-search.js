@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../merchants/search-text.js';
+import { normalizeSearchText } from '../search-text.js';
 import { getActivityNote, getActivityTags } from './activity-feed.js';
 
 const GROUPED_NUMBER_PATTERN = /^[+−-]?[\d\s.,'’]+$/;

@@ -1,7 +1,7 @@
 // The bundled merchant file. Its rows are kept as JSON text in chunks, so that loading the module
 // costs nothing and each chunk is parsed in a time slice of its own.
 import { WalletError } from '../errors.js';
-import { normalizeSearchText } from './search-text.js';
+import { normalizeSearchText } from '../search-text.js';
 import { findTopCities } from './top-cities.js';
 
 export const MERCHANT_FILE_VERSION = 1;

@@ -4,7 +4,7 @@ import { createYielder } from '../scheduling.js';
 import { getCategory } from './categories.js';
 import { getUnitVector, projectCoordinate } from './geography.js';
 import { checkMerchantFile, decodeMerchantChunk } from './merchant-file.js';
-import { normalizeSearchText } from './search-text.js';
+import { normalizeSearchText } from '../search-text.js';
 
 export const MAX_QUERY_LENGTH = 80;
 // Scripts from here on (Thai, Chinese, Japanese and others) may be written without spaces.
