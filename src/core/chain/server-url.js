@@ -7,7 +7,8 @@ const UNENCRYPTED_SCHEMES = ['http', 'tcp', 'ws'];
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // How Electrum, Umbrel and Start9 write a server: host:port:s for TLS, host:port:t for plain TCP.
 const ELECTRUM_NOTATION = /^([^/]+:\d+):([st])$/i;
-const AUTHORITY_AND_PATH = /^(\[[0-9a-f:.]+\]|[\w-]+(?:\.[\w-]+)*)\.?(?::(\d{1,5}))?(\/.*)?$/i;
+const AUTHORITY_AND_PATH = /^(\[[0-9a-f:.]+\]|[\w-]+(?:\.[\w-]+)*)\.?(?::(\d+))?(\/.*)?$/i;
+const ONION_HOST = /\.onion\.?([:/]|$)/i;
 const PATH = /^(\/[\w~%-][\w.~%-]*)*$/;
 
 /**
@@ -21,15 +22,17 @@ export function parseServerUrl(text) {
       `is longer than ${MAX_SERVER_URL_LENGTH} characters`,
     );
   }
-  const { scheme, remainder } = splitScheme(cleanText(text));
+  const cleanedText = cleanText(text);
+  // Resolving an onion name without Tor would leak it to the DNS server.
+  if (ONION_HOST.test(cleanedText))
+    throw createUrlError('SERVER_URL_NEEDS_TOR', 'is an onion address');
+  const { scheme, remainder } = splitScheme(cleanedText);
   if (/^[^/]*@/.test(remainder))
     throw createUrlError('SERVER_URL_HAS_CREDENTIALS', 'contains a user name');
 
   const [, hostText, portText, pathText = ''] = AUTHORITY_AND_PATH.exec(remainder) ?? [];
   if (hostText === undefined) throw createUrlError('SERVER_URL_INVALID', 'has no valid host');
   const host = hostText.toLowerCase();
-  // Resolving an onion name without Tor would leak it to the DNS server.
-  if (host.endsWith('.onion')) throw createUrlError('SERVER_URL_NEEDS_TOR', 'is an onion address');
 
   const port = portText === undefined ? DEFAULT_PORTS[scheme] : Number(portText);
   if (port < 1 || port > 65535) throw createUrlError('SERVER_URL_PORT_INVALID', `has port ${port}`);
