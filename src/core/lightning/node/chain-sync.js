@@ -1,0 +1,123 @@
+import { WalletError } from '../../errors.js';
+import { createSerialQueue } from '../../scheduling.js';
+import { createChainReader } from './chain-reader.js';
+
+/** With an older view of the chain, the node could accept an HTLC that has already expired. */
+export const MAX_CHAIN_AGE_MS = 10 * 60_000;
+const MAX_POLL_AGE_MS = 30_000;
+
+/** Brings the engine to the tip after every poll of `chain`, and broadcasts its transactions. */
+export function createChainSync({ session, chain, clock, network, getSavingsScript, onPassEnd }) {
+  const enqueuePass = createSerialQueue();
+  const enqueueBroadcast = createSerialQueue();
+  let queuedPass = null;
+  let lastPass = Promise.resolve();
+  let syncedTipHash = null;
+  let syncedAtMs = null;
+  let hasFailedBroadcast = false;
+  let isClosed = false;
+  let unsubscribe = null;
+
+  const isRecent = (timeMs, maxAgeMs) =>
+    timeMs !== null && Math.abs(clock.now() - timeMs) < maxAgeMs;
+  const isSynced = () => isRecent(syncedAtMs, MAX_CHAIN_AGE_MS);
+
+  async function applyChain(tip, firstWatchList) {
+    const reader = createChainReader({ client: chain.client, network, tip });
+    const [tipWithHeader, unconfirmedTxids, reserveTransactions] = await Promise.all([
+      reader.readTip(),
+      reader.findUnconfirmedTxids(firstWatchList),
+      reader.readScriptTransactions(firstWatchList.reserveScript),
+    ]);
+    let update = {
+      unconfirmedTxids,
+      confirmations: await reader.findConfirmations(firstWatchList),
+    };
+    // Each confirmation can add outputs to watch, whose spends may have confirmed as well.
+    do {
+      if (update.unconfirmedTxids.length + update.confirmations.length > 0) await reader.checkTip();
+      const parameters = { ...update, tip: tipWithHeader, reserveTransactions };
+      const watchList = await session.call('applyChainUpdate', parameters);
+      update = { unconfirmedTxids: [], confirmations: await reader.findConfirmations(watchList) };
+    } while (update.confirmations.length > 0);
+  }
+
+  async function runPass() {
+    const { tip, feeEstimate, lastOnlineAtMs } = chain.store.getState();
+    const savingsScript = await getSavingsScript();
+    const watchList = await session.call('beginChainSync', { feeEstimate, savingsScript });
+    // A lagging server would undo confirmations, and LDK closes a channel that loses its funding.
+    if (tip.height < (watchList.tip?.height ?? 0)) {
+      throw new WalletError('CHAIN_NOT_SYNCED', `the server is behind, at height ${tip.height}`);
+    }
+    const isNewTip = tip.hash !== syncedTipHash;
+    if (isNewTip) await applyChain(tip, watchList);
+    if (isNewTip || hasFailedBroadcast) {
+      hasFailedBroadcast = false;
+      await session.call('finishChainSync');
+    }
+    syncedTipHash = tip.hash;
+    syncedAtMs = lastOnlineAtMs;
+  }
+
+  /** Passes run one at a time, and the requests that arrive during one share the next. */
+  function requestPass() {
+    queuedPass ??= enqueuePass(async () => {
+      queuedPass = null;
+      if (isClosed) return;
+      try {
+        await runPass();
+      } catch {
+        // The next poll repeats the whole pass; until one succeeds, `isSynced` tells.
+        syncedTipHash = null;
+      }
+      if (!isClosed) onPassEnd();
+    });
+    lastPass = queuedPass;
+  }
+
+  /** Polls the server, syncs, and sends the transactions that follow from it. Never rejects. */
+  async function sync() {
+    await chain.refresh();
+    await lastPass;
+    await enqueueBroadcast(() => {});
+  }
+
+  async function broadcastTransaction({ txid, transactionHex }) {
+    if (isClosed) return;
+    try {
+      await chain.client.broadcastTransaction(transactionHex);
+      session.notify('reportBroadcast', { txid, isConflicted: false });
+    } catch (error) {
+      // A refusal is tried again at the next block, and an unknown outcome at the next poll.
+      if (error.code !== 'BROADCAST_REJECTED') hasFailedBroadcast = true;
+      else if (error.details.reason === 'inputsSpent') {
+        session.notify('reportBroadcast', { txid, isConflicted: true });
+      }
+    }
+  }
+
+  return {
+    isSynced,
+    sync,
+    start() {
+      unsubscribe = chain.onChange(requestPass);
+      const { status, lastOnlineAtMs } = chain.store.getState();
+      if (status === 'online' && isRecent(lastOnlineAtMs, MAX_POLL_AGE_MS)) requestPass();
+      else chain.refresh();
+    },
+    async waitUntilSynced() {
+      if (!isSynced()) await lastPass;
+      if (!isSynced()) await sync();
+      if (!isSynced())
+        throw new WalletError('CHAIN_NOT_SYNCED', 'the chain sync has not succeeded');
+    },
+    /** In order, because a child needs its parent in the mempool. */
+    broadcast: (output) => enqueueBroadcast(() => broadcastTransaction(output)),
+    waitForBroadcasts: () => enqueueBroadcast(() => {}),
+    close() {
+      isClosed = true;
+      unsubscribe?.();
+    },
+  };
+}

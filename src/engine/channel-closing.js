@@ -1,0 +1,140 @@
+import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import * as ldk from 'lightningdevkit';
+
+import { WalletError } from '../core/errors.js';
+import { FINAL_CONFIRMATION_COUNT } from './chain-state.js';
+import { listLiveChannels } from './channel-details.js';
+import { getFundingOutput } from './channel-records.js';
+import { convertToSatPerKw } from './fee-estimator.js';
+import { decodeChannelId, encodeChannelId, formatOutpoint } from './ldk-values.js';
+
+const ERROR_MESSAGE_TYPE = 17;
+const CLOSE_REQUEST_TEXT = 'Channel state is lost; please force-close';
+
+/** Ends channels: at the user's request, by a guard, or by asking the peer. */
+export function createChannelClosing({ manager, monitors, chain, records, sockets, broadcaster }) {
+  const findLiveChannel = (channelId) =>
+    listLiveChannels(manager).find(({ id }) => id === channelId);
+  const isSpent = (record) => chain.getSpendingTxid(getFundingOutput(record)) !== null;
+  const getIds = ({ id, peerNodeId }) => [decodeChannelId(id), hexToBytes(peerNodeId)];
+
+  function forceClose(record, closeReason) {
+    if (!findLiveChannel(record.id)) return;
+    records.update(record.id, { closeReason });
+    manager.force_close_broadcasting_latest_txn(...getIds(record), 'Channel force-closed');
+  }
+
+  function closeCooperatively(record, channel) {
+    // A restart during a close with HTLCs ends in a force close (LDK #5080).
+    if (channel.htlcs.length > 0) {
+      throw new WalletError('CHANNEL_HAS_PENDING_PAYMENTS', `channel ${record.id} has HTLCs`);
+    }
+    const feeRate = record.isOutbound
+      ? ldk.Option_u32Z.constructor_some(convertToSatPerKw(chain.getFeeEstimate().hourSatVb))
+      : ldk.Option_u32Z.constructor_none();
+    if (!manager.close_channel_with_feerate_and_script(...getIds(record), feeRate, null).is_ok()) {
+      throw new WalletError('PEER_OFFLINE', `peer ${record.peerNodeId} is not connected`);
+    }
+  }
+
+  function closeChannel({ channelId, isForced }) {
+    const record = records.get(channelId);
+    if (!record || isSpent(record)) {
+      throw new WalletError('CHANNEL_NOT_FOUND', `channel ${channelId} is unknown or closed`);
+    }
+    if (record.isOutdated) {
+      throw new WalletError('CHANNEL_STATE_OUTDATED', `only the peer can close ${channelId}`);
+    }
+    const channel = findLiveChannel(channelId);
+    if (channel && isForced) {
+      forceClose(record, 'forcedByUser');
+    } else if (channel && !channel.isClosing) {
+      closeCooperatively(record, channel);
+    } else if (isForced && record.closeReason === 'cooperative') {
+      // The agreed transaction does not confirm: its fee is too low, or it is invalid (LDK #5507).
+      records.update(channelId, { closeReason: 'forcedByUser' });
+      monitors.broadcastCommitment(monitors.get(channelId));
+    }
+  }
+
+  return {
+    closeChannel,
+    checkCloseRequest({ channelId }) {
+      // An `error` with the zero id closes every channel with the peer.
+      if (channelId !== null && (records.get(channelId) || /^0+$/.test(channelId))) {
+        throw new WalletError('CHANNEL_IS_ACTIVE', `channel ${channelId} belongs to this node`);
+      }
+    },
+    /** Sends BOLT 1's `error`, on which the peer broadcasts its commitment. */
+    sendCloseRequest({ nodeId, channelId }) {
+      if (!sockets.isConnected(nodeId)) {
+        throw new WalletError('PEER_UNREACHABLE', `peer ${nodeId} is not connected`);
+      }
+      const text = utf8ToBytes(CLOSE_REQUEST_TEXT);
+      const payload = concatBytes(hexToBytes(channelId), Uint8Array.of(0, text.length), text);
+      sockets.sendMessage(nodeId, ERROR_MESSAGE_TYPE, payload);
+    },
+    forceCloseByOutpoint(outpoint) {
+      const record = records
+        .list()
+        .find((entry) => formatOutpoint(getFundingOutput(entry)) === outpoint);
+      if (record) forceClose(record, 'forcedByNode');
+    },
+    forceCloseByPeer(nodeId) {
+      for (const record of records.list()) {
+        if (record.peerNodeId === nodeId) forceClose(record, 'forcedByNode');
+      }
+    },
+    /** Our commitment of this channel is revoked, so the peer has to broadcast its own. */
+    abandonOutdatedChannel(channelId) {
+      const record = records.get(channelId);
+      if (!record || record.isOutdated) return;
+      records.update(channelId, { isOutdated: true, closeReason: 'forcedByPeer' });
+      manager.force_close_without_broadcasting_txn(...getIds(record), CLOSE_REQUEST_TEXT);
+    },
+    /** Notes whether the chain server says that the funding transaction's coins are spent. */
+    reportBroadcast({ txid, isConflicted }) {
+      const record = records.list().find(({ fundingTxid }) => fundingTxid === txid);
+      if (!record || isConflicted === (record.fundingConflictHeight !== null)) return;
+      records.update(record.id, { fundingConflictHeight: isConflicted ? chain.getHeight() : null });
+    },
+    /** LDK repeats its claims, but broadcasts a funding or closing transaction only once. */
+    rebroadcastTransactions() {
+      for (const record of records.list()) {
+        const { fundingTransactionHex, fundingConflictHeight, cooperativeTransactionHex } = record;
+        if (fundingTransactionHex && chain.countConfirmations(record.fundingTxid) === 0) {
+          broadcaster.broadcast(fundingTransactionHex);
+          const conflictDepth = chain.getHeight() - (fundingConflictHeight ?? Infinity);
+          if (conflictDepth >= FINAL_CONFIRMATION_COUNT) forceClose(record, 'fundingFailed');
+        }
+        if (cooperativeTransactionHex && !isSpent(record)) {
+          broadcaster.broadcast(cooperativeTransactionHex);
+        }
+      }
+    },
+    handleEvent(event) {
+      if (!(event instanceof ldk.Event_ChannelClosed)) return;
+      const record = records.get(encodeChannelId(event.channel_id));
+      if (record && record.closeReason === null) {
+        records.update(record.id, { closeReason: getCloseReason(event.reason, record) });
+      }
+    },
+  };
+}
+
+function getCloseReason(reason, { closingTxid, cooperativeTxids }) {
+  if (
+    reason instanceof ldk.ClosureReason_LocallyInitiatedCooperativeClosure ||
+    reason instanceof ldk.ClosureReason_CounterpartyInitiatedCooperativeClosure ||
+    cooperativeTxids.includes(closingTxid)
+  ) {
+    return 'cooperative';
+  }
+  if (
+    reason instanceof ldk.ClosureReason_CounterpartyForceClosed ||
+    reason instanceof ldk.ClosureReason_CommitmentTxConfirmed
+  ) {
+    return 'forcedByPeer';
+  }
+  return reason instanceof ldk.ClosureReason_FundingTimedOut ? 'fundingFailed' : 'forcedByNode';
+}

@@ -1,0 +1,38 @@
+import TcpSocket from 'react-native-tcp-socket';
+
+/**
+ * Opens a TCP connection to a Lightning peer; the engine encrypts what it carries (BOLT 8).
+ * `onClose` fires at most once, and never after `close()`.
+ */
+export function connectTcp({ host, port, onOpen, onData, onClose }) {
+  let isClosed = false;
+  const socket = TcpSocket.createConnection({ host, port }, handleConnect);
+
+  function handleConnect() {
+    // On Android a connection attempt cannot be cancelled, and can succeed after `close()`.
+    if (isClosed) return;
+    // A payment is several short round trips, each of which Nagle's algorithm would delay.
+    socket.setNoDelay(true);
+    onOpen();
+  }
+
+  function handleClose() {
+    if (isClosed) return;
+    isClosed = true;
+    onClose();
+  }
+
+  socket.on('data', (bytes) => !isClosed && onData(bytes));
+  socket.on('error', handleClose);
+  socket.on('close', handleClose);
+
+  return {
+    write(bytes) {
+      if (!isClosed) socket.write(bytes);
+    },
+    close() {
+      isClosed = true;
+      socket.destroy();
+    },
+  };
+}
