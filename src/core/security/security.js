@@ -109,9 +109,12 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
     if (registry.getWallet(HOT_WALLET_ID).origin !== 'created' || pin.isSet()) {
       throw new WalletError('WALLET_EXISTS', 'the stored wallet may hold funds');
     }
+    // The user may have chosen a server for the restore.
+    const chosenSettings = settings.store.getState();
     await wiper.beginWipe();
     store.setState({ hasWallet: false });
     await wiper.completeWipe();
+    await settings.update(chosenSettings);
   }
 
   async function markBackedUp() {

@@ -67,6 +67,14 @@ describe('onboarding', () => {
     assert.equal(await security.vault.readMnemonic(), TEST_MNEMONIC);
   });
 
+  test('a restore that replaces a created wallet keeps the chosen server', async () => {
+    const { security, settings } = await launchSecurity();
+    await security.createWallet();
+    await settings.update({ serverUrl: 'https://node.example/api' });
+    await security.restoreWallet({ mnemonic: TEST_MNEMONIC });
+    assert.equal(settings.store.getState().serverUrl, 'https://node.example/api');
+  });
+
   test('a restore never replaces a restored wallet', async () => {
     const { security } = await launchSecurity();
     await security.restoreWallet({ mnemonic: TEST_MNEMONIC });

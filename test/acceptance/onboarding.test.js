@@ -1,0 +1,295 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  REFERENCE_MNEMONIC,
+  TEST_MNEMONIC,
+  TEST_PASSPHRASE,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../../dev/fixtures/credentials.js';
+import { createSandbox } from '../../dev/sandbox.js';
+import { enterPin } from './support/enter-pin.js';
+import { answerQuiz, pasteWords, revealWords, setNewPin } from './support/onboarding-steps.js';
+import { navigate, press, renderApp } from './support/render-app.js';
+
+// The first receive address of the BIP84 test vector.
+const REFERENCE_ADDRESS = 'bc1qcr8te4kr609gcawutmrza0j4xv80jy8z306fyu';
+const BANNER_NAME = /^Back up your wallet/;
+
+async function openRestore(options) {
+  const app = await renderApp(options);
+  await press('Restore');
+  await screen.findByLabelText('Word 1');
+  return app;
+}
+
+describe('creating a wallet', () => {
+  test('after the quiz, Home shows 0 sats and no backup banner', async () => {
+    await renderApp();
+    await press('Create wallet');
+    const words = await revealWords();
+    await press('I wrote them down');
+    await answerQuiz(words);
+    await setNewPin();
+
+    expect(await screen.findByLabelText('Total balance, 0 sats')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
+  });
+
+  test('after a skip, the banner stays until the quiz is passed behind the PIN', async () => {
+    await renderApp();
+    await press('Create wallet');
+    await press('Skip for now');
+    await setNewPin();
+    await press(BANNER_NAME);
+    await enterPin(TEST_PIN);
+    const words = await revealWords();
+    await press('I wrote them down');
+    await answerQuiz(words);
+    await press('Done');
+
+    expect(await screen.findByLabelText('Total balance, 0 sats')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
+  });
+
+  test('the words are hidden at first, on a screen that cannot be captured', async () => {
+    const { services } = await renderApp();
+    await press('Create wallet');
+    await screen.findByRole('button', { name: 'Show my words' });
+    expect(screen.queryByLabelText(/^Word 1, /, { includeHiddenElements: true })).toBeNull();
+    expect(services.screenPrivacy.isProtected()).toBe(true);
+  });
+
+  test('the words hide again when the app leaves the foreground', async () => {
+    const { services } = await renderApp();
+    await press('Create wallet');
+    await revealWords();
+    act(() => services.appState.setState('inactive'));
+    expect(screen.queryByLabelText(/^Word 1, /, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the quiz names only the word that was wrong', async () => {
+    const { application } = await renderApp();
+    await press('Create wallet');
+    const words = await revealWords();
+    await press('I wrote them down');
+    const wrongNumber = Number(
+      screen.getAllByLabelText(/^Word \d+$/)[1].props['aria-label'].slice(5),
+    );
+    await answerQuiz(words.with(wrongNumber - 1, 'mistake'));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      `That isn’t word ${wrongNumber}. Check your paper.`,
+    );
+    expect(application.registry.getWallet('hot').backedUp).toBe(false);
+  });
+
+  test('a restart during the backup resumes with the same words', async () => {
+    const { sandbox } = await renderApp();
+    await press('Create wallet');
+    const words = await revealWords();
+    await renderApp({ sandbox });
+    expect(await revealWords()).toEqual(words);
+  });
+
+  test('going back and creating again shows the same words', async () => {
+    await renderApp();
+    await press('Create wallet');
+    const words = await revealWords();
+    await press('Back');
+    await press('Create wallet');
+    expect(await revealWords()).toEqual(words);
+  });
+
+  test('going back allows a restore instead', async () => {
+    const { application } = await renderApp();
+    await press('Create wallet');
+    await press('Back');
+    await press('Restore');
+    await pasteWords(TEST_MNEMONIC);
+    await press('Restore');
+    await setNewPin();
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(await application.security.vault.readMnemonic()).toBe(TEST_MNEMONIC);
+  });
+});
+
+describe('restoring a wallet', () => {
+  test('the first receive address is that of the reference wallet', async () => {
+    const { services } = await openRestore({ sandbox: createSandbox({ network: 'mainnet' }) });
+    await pasteWords(REFERENCE_MNEMONIC);
+    await press('Restore');
+    await setNewPin();
+    await press('Receive');
+    await press(/^Copy address/);
+    expect(await services.clipboard.getText()).toContain(REFERENCE_ADDRESS);
+  });
+
+  test('one changed word shows "Invalid seed phrase" and creates no wallet', async () => {
+    const { services } = await openRestore();
+    await pasteWords(TEST_MNEMONIC.replace('wave', 'walnut'));
+    await userEvent.press(screen.getByRole('button', { name: 'Restore' }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Invalid seed phrase.*don’t fit together/);
+    expect(services.secureStore.items.size).toBe(0);
+  });
+
+  test('a mistyped word is marked, and its near match corrects it', async () => {
+    await openRestore();
+    await pasteWords(TEST_MNEMONIC.replace('wave', 'wavve'));
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Invalid seed phrase.*Word 5 isn’t/);
+    expect(screen.getByHintText('Not on the word list')).toBe(screen.getByLabelText('Word 5'));
+
+    await press('wave');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test.each([
+    [11, TEST_MNEMONIC.replace(' yellow', '')],
+    [24, `${TEST_MNEMONIC} ${TEST_MNEMONIC}`],
+  ])('%i words are refused with their count', async (wordCount, text) => {
+    await openRestore();
+    await pasteWords(text);
+    await userEvent.press(screen.getByRole('button', { name: 'Restore' }));
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      new RegExp(`^Invalid seed phrase.*That is ${wordCount} words`),
+    );
+  });
+
+  test('a suggestion completes the word being typed', async () => {
+    await openRestore();
+    await userEvent.type(screen.getByLabelText('Word 3'), 'saus', { skipBlur: true });
+    await press('sausage');
+    expect(screen.getByLabelText('Word 3')).toHaveDisplayValue('sausage');
+  });
+
+  test('the fields use no autocorrect or autofill', async () => {
+    await openRestore();
+    for (const field of screen.getAllByLabelText(/^Word \d+$/)) {
+      expect(field.props).toMatchObject({
+        autoCorrect: false,
+        spellCheck: false,
+        autoComplete: 'off',
+      });
+    }
+  });
+
+  test('a passphrase with an outer space gets a notice', async () => {
+    await openRestore();
+    await press('Add a passphrase');
+    fireEvent.changeText(screen.getByLabelText('Passphrase'), `${TEST_PASSPHRASE} `);
+    expect(screen.getByText(/starts or ends with a space/)).toBeOnTheScreen();
+  });
+
+  test('leaving asks before it discards typed words', async () => {
+    await openRestore();
+    await pasteWords('legal winner');
+    await press('Back');
+    await press('Keep typing');
+    expect(screen.getByLabelText('Word 2')).toHaveDisplayValue('winner');
+    await press('Back');
+    await press('Discard');
+    expect(await screen.findByRole('button', { name: 'Create wallet' })).toBeOnTheScreen();
+  });
+
+  test('an empty result suggests checking the passphrase', async () => {
+    await renderApp({ wallet: { passphrase: TEST_PASSPHRASE } });
+    expect(await screen.findByText(/Check your passphrase/)).toBeOnTheScreen();
+  });
+
+  test('a failed scan is not shown as an empty wallet', async () => {
+    const sandbox = createSandbox();
+    sandbox.setOffline(true);
+    await renderApp({ sandbox, wallet: {} });
+    expect(await screen.findByText('The restore is not finished')).toBeOnTheScreen();
+    expect(screen.queryByText(/No bitcoin found|No activity yet/)).toBeNull();
+  });
+
+  test('a backup file that is added to the restore is imported', async () => {
+    const oldPhone = await renderApp({ wallet: {} });
+    await act(() => oldPhone.runtime.labels.updateLabel('tx:1', { note: 'Rent' }));
+    await act(() => oldPhone.runtime.backup.exportBackup());
+
+    const app = await openRestore();
+    app.services.files.setPickedFile(oldPhone.services.files.sharedFiles[0]);
+    await pasteWords(TEST_MNEMONIC);
+    await press('Add a backup file');
+    await screen.findByRole('button', { name: 'Remove backup file' });
+    await press('Restore');
+    await setNewPin();
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(app.runtime.labels.getLabel('tx:1').note).toBe('Rent');
+  });
+});
+
+describe('setting the PIN', () => {
+  async function openSetPin(options) {
+    const app = await renderApp(options);
+    await press('Create wallet');
+    await press('Skip for now');
+    return app;
+  }
+
+  test('four digits are enough', async () => {
+    await openSetPin();
+    await enterPin('2580');
+    await press('Continue');
+    await screen.findByText('Enter it again');
+    await enterPin('2580');
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('two different entries start again', async () => {
+    await openSetPin();
+    await enterPin(TEST_PIN);
+    await screen.findByText('Enter it again');
+    await enterPin(WRONG_PIN);
+    expect(await screen.findByRole('alert')).toHaveTextContent('The PINs didn’t match');
+  });
+
+  test('a phone with biometrics offers them', async () => {
+    const { application, services } = await openSetPin();
+    services.biometrics.setKind('face');
+    await setNewPin();
+    await press(/^Use /);
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(application.settings.store.getState().biometrics).toBe(true);
+  });
+
+  test('no wallet screen is reachable before the PIN is set', async () => {
+    await openSetPin();
+    navigate('/settings/backup');
+    expect(screen.getByText('Set a PIN')).toBeOnTheScreen();
+  });
+});
+
+describe('a launch that finds only part of a wallet', () => {
+  test('after a reinstall, the existing wallet is offered behind its PIN', async () => {
+    const { secureStore } = (await renderApp({ wallet: {} })).services;
+    await renderApp({ sandbox: createSandbox({ secureStore }) });
+    await press('Use this wallet');
+    await enterPin(TEST_PIN);
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('after a reinstall, starting over needs an acknowledgement', async () => {
+    const { secureStore } = (await renderApp({ wallet: {} })).services;
+    await renderApp({ sandbox: createSandbox({ secureStore }) });
+    await press('Start over');
+    expect(screen.getByRole('button', { name: 'Erase and start over' })).toBeDisabled();
+    await press(/^I understand/, 'switch');
+    await press('Erase and start over');
+    expect(await screen.findByRole('button', { name: 'Create wallet' })).toBeOnTheScreen();
+  });
+
+  test('on a new phone with copied data, the words bring the balance back', async () => {
+    const { sandbox } = await renderApp({ wallet: { coinAmountsSat: [50_000] } });
+    sandbox.services.secureStore.invalidateItems();
+    await renderApp({ sandbox });
+    await press('Enter 12 words');
+    await pasteWords(TEST_MNEMONIC);
+    await press('Restore');
+    await setNewPin();
+    expect(await screen.findByLabelText('Total balance, 50,000 sats')).toBeOnTheScreen();
+  });
+});
