@@ -99,11 +99,15 @@ export function createFakeLightning({ clock, regtestChain }) {
   const sync = () => enqueueSync(followChain);
   regtestChain?.subscribe(({ type }) => type === 'block' && sync());
 
+  function loseChannels() {
+    model.lostChannels.push(...model.channels.filter(({ state }) => state === 'open'));
+    model.paymentsByHash.clear();
+    Object.assign(model, { channels: [], approvedPeers: [], isReserveOwned: false });
+  }
+
   function createNode(options) {
     if (model.options && model.options.installationId !== options.installationId) {
-      model.lostChannels.push(...model.channels.filter(({ state }) => state === 'open'));
-      model.paymentsByHash.clear();
-      Object.assign(model, { channels: [], approvedPeers: [], isReserveOwned: false });
+      loseChannels();
     }
     Object.assign(model, { options, nodeId: deriveNodeId(options.keys) });
     let isStarted = false;
@@ -216,6 +220,10 @@ export function createFakeLightning({ clock, regtestChain }) {
     refuseNextChannel: (peerMessage) => model.nextRefusals.push(peerMessage),
     /** `moment` is 'beforeRelease' or 'afterRelease' of the funding transaction. */
     interruptNextChannel: (moment) => model.nextInterruptions.push(moment),
+    closeByPeer: (channelId) => channelCalls.startClose(channelId, 'cooperative'),
+    forceCloseByPeer: (channelId) => channelCalls.startClose(channelId, 'forcedByPeer'),
+    /** The node's storage is erased. A new installation id has the same effect. */
+    loseChannels,
     /** The peers close, unasked, the channels that the node has lost. */
     closeLostChannels: () => channelCalls.closeLostChannels(() => true),
   };

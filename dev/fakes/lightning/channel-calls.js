@@ -97,7 +97,12 @@ export function createFakeChannelCalls(dependencies) {
     if (!isForced && snapshot.describeChannel(channel).nextHtlcExpiryHeight !== null) {
       return reject('CHANNEL_HAS_PENDING_PAYMENTS');
     }
-    await settlement.closeChannel(channel, isForced ? 'forcedByUser' : 'cooperative');
+    return startClose(channelId, isForced ? 'forcedByUser' : 'cooperative');
+  }
+
+  async function startClose(channelId, closeReason) {
+    const channel = model.channels.find(({ id }) => id === channelId);
+    await settlement.closeChannel(channel, closeReason);
     emitEvent({ type: 'channelClosed', channel: snapshot.describeChannel(channel) });
   }
 
@@ -123,6 +128,7 @@ export function createFakeChannelCalls(dependencies) {
   return {
     openChannel,
     closeChannel,
+    startClose,
     requestChannelClose,
     approvePeer,
     removePeer,

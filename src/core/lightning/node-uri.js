@@ -2,14 +2,14 @@ import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { WalletError } from '../errors.js';
+import { compactIdentifier, removeInvisibleCharacters } from '../payments/untrusted-text.js';
 
 export const MAX_NODE_URI_LENGTH = 512;
 
 const DEFAULT_PORT = 9735;
 const MAX_PORT = 65_535;
 const MAX_HOSTNAME_LENGTH = 253;
-// What chat apps, e-mail and line wrapping add to copied text.
-const IGNORED_CHARACTERS = /[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069"'`<>“”‘’]/g;
+const QUOTES = /["'`<>“”‘’]/g;
 const IGNORED_PREFIX = /^(?:lightning|ln):(?:\/\/)?/;
 const IGNORED_SUFFIX = /[.,;/]+$/;
 const HOSTNAME_LABEL = /^[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?$/;
@@ -22,8 +22,8 @@ export function parseNodeUri(text) {
       `length ${text.length} exceeds ${MAX_NODE_URI_LENGTH}`,
     );
   }
-  const uri = text
-    .replace(IGNORED_CHARACTERS, '')
+  const uri = compactIdentifier(removeInvisibleCharacters(text))
+    .replace(QUOTES, '')
     .toLowerCase()
     .replace(IGNORED_PREFIX, '')
     .replace(IGNORED_SUFFIX, '');

@@ -5,7 +5,7 @@ const STORAGE_KEY = 'spending/recovery';
 const FORMAT_VERSION = 1;
 
 const HIDDEN_STAGES = ['unchecked', 'unfunded'];
-const STAGES_WITH_FUNDS = ['closing', 'sweeping', 'recovered'];
+const STAGES_WITH_FUNDS = ['closing', 'uneconomical', 'sweeping', 'recovered'];
 
 /**
  * The channels of this seed that the node has no state for.
