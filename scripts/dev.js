@@ -2,11 +2,13 @@ import { once } from 'node:events';
 
 import { startDevEnvironment } from './dev-environment.js';
 
-const { REGTEST_HOST, REGTEST_PORT = 3002, METRO_PORT = 8081, MERCHANTS_FILE } = process.env;
+const host = process.env.REGTEST_HOST;
+const regtestPort = Number(process.env.REGTEST_PORT ?? 3002);
+const metroPort = Number(process.env.METRO_PORT ?? 8081);
 
 const LISTEN_ERROR_MESSAGES = {
-  EADDRINUSE: `Port ${REGTEST_PORT} is in use. Stop the other \`npm run dev\`, or set REGTEST_PORT.`,
-  EADDRNOTAVAIL: `REGTEST_HOST ${REGTEST_HOST} is not an address of this computer.`,
+  EADDRINUSE: `Port ${regtestPort} is in use. Stop the other \`npm run dev\`, or set REGTEST_PORT.`,
+  EADDRNOTAVAIL: `REGTEST_HOST ${host} is not an address of this computer.`,
 };
 
 function exitWithStartError(error) {
@@ -16,10 +18,10 @@ function exitWithStartError(error) {
 
 console.log('Starting the regtest network…');
 const { webUrl, regtest, metroExit, stop } = await startDevEnvironment({
-  host: REGTEST_HOST,
-  regtestPort: Number(REGTEST_PORT),
-  metroPort: Number(METRO_PORT),
-  merchantsFile: MERCHANTS_FILE,
+  host,
+  regtestPort,
+  metroPort,
+  merchantsFile: process.env.MERCHANTS_FILE,
   stdio: 'inherit',
 }).catch(exitWithStartError);
 

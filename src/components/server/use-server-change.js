@@ -4,17 +4,15 @@ import { checkServer } from '../../core/chain/server-check.js';
 import { hasErrorCode } from '../../core/errors.js';
 import { useApplication } from '../../providers/application.js';
 import { useAction } from '../../providers/use-action.js';
-import { useRequirePin } from '../security/use-require-pin.js';
 
 const EDITING = { name: 'editing' };
 
 /**
  * The steps of changing the server: 'editing', 'approving' (an Electrum certificate), 'tested' and
- * 'saved'. Only a server that passed the test can be saved, and saving needs the PIN.
+ * 'saved'. Only a server that passed the test can be saved.
  */
-export function useServerChange() {
+export function useServerChange({ authorizeChange, onSaved, knownTip }) {
   const { services, settings } = useApplication();
-  const requirePin = useRequirePin();
   const [step, setStep] = useState(EDITING);
 
   const test = useAction(async (serverUrl, approvedFingerprint) => {
@@ -22,9 +20,16 @@ export function useServerChange() {
     const savedFingerprint =
       serverUrl === current.serverUrl ? current.serverCertificateFingerprint : null;
     const certificateFingerprint = approvedFingerprint ?? savedFingerprint;
+    // The default server is exempt, so that a server with an inflated tip cannot trap the user.
+    const requiredTip = serverUrl === services.defaultServerUrl ? null : knownTip;
     setStep(EDITING);
     try {
-      const tip = await checkServer({ services, serverUrl, certificateFingerprint });
+      const tip = await checkServer({
+        services,
+        serverUrl,
+        certificateFingerprint,
+        knownTip: requiredTip,
+      });
       const isNew = serverUrl !== current.serverUrl || certificateFingerprint !== savedFingerprint;
       setStep({ name: 'tested', serverUrl, certificateFingerprint, tip, isNew });
     } catch (error) {
@@ -35,13 +40,14 @@ export function useServerChange() {
   });
 
   const save = useAction(async () => {
-    if (!(await requirePin({ title: 'Change server' }))) return;
+    if (!(await authorizeChange())) return;
     await settings.update({
       serverUrl: step.serverUrl,
       serverCertificateFingerprint: step.certificateFingerprint,
     });
     services.haptics.playSuccess();
     setStep({ name: 'saved' });
+    onSaved?.();
   });
 
   function resetStep() {

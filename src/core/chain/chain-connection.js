@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createEmitter } from '../emitter.js';
 import { hasErrorCode, WalletError } from '../errors.js';
 import { createActiveClient } from './active-client.js';
+import { assertServerIsCurrent } from './server-check.js';
 
 export const POLL_INTERVAL_MS = 30_000;
 const INITIAL_RETRY_DELAY_MS = 2000;
@@ -84,6 +85,7 @@ export function createChainConnection({ services, settings }) {
     try {
       const client = await activeClient.getVerifiedClient();
       tip = await client.getTip();
+      assertServerIsCurrent(tip, previousTip);
       isNewTip = tip.hash !== previousTip?.hash;
       feeEstimate = await loadFeeEstimate(client, isNewTip || reason === 'refresh');
     } catch (error) {
@@ -152,7 +154,7 @@ export function createChainConnection({ services, settings }) {
     generation += 1;
     failureCount = 0;
     activeClient.reset();
-    store.setState({ status: 'connecting', feeEstimate: null, error: null });
+    store.setState({ status: 'connecting', tip: null, feeEstimate: null, error: null });
     requestPoll('poll');
   }
 

@@ -219,6 +219,19 @@ describe('going offline', () => {
     assert.equal(getState().status, 'online');
   });
 
+  test('does not pass on the tip of a server that fell behind', async (context) => {
+    const reindexingServer = createInProcessChainClient(createRegtestChain({ initialHeight: 40 }));
+    let isReindexing = false;
+    const intercept = (url) => (isReindexing ? reindexingServer.fetch(url) : null);
+    const { connection, events, getState } = await setUpConnection(context, { intercept });
+
+    isReindexing = true;
+    await connection.refresh();
+
+    assert.deepEqual([getState().error.code, getState().tip.height], ['SERVER_BEHIND', 101]);
+    assert.equal(events.length, 1);
+  });
+
   test('tells a server on another network nothing about the wallet', async (context) => {
     const { connection, urls, getState } = await setUpConnection(context, { network: 'mainnet' });
 

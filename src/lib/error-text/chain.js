@@ -46,6 +46,10 @@ export const chainErrorText = {
     title: 'Wrong network',
     message: 'This server follows another chain, such as testnet. Your wallet can’t use it.',
   },
+  SERVER_BEHIND: ({ lagBlocks = 0 }, { formatCount }) => ({
+    title: `This server is ${formatCount(lagBlocks, 'block')} behind`,
+    message: 'It would miss recent payments. Holdfast can use it once it has caught up.',
+  }),
   SERVER_CERTIFICATE_UNTRUSTED: {
     title: 'The server’s certificate changed',
     message: 'Holdfast sends it nothing until you check the new one under Server in Settings.',
