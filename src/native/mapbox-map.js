@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const STYLE_URLS = {
   light: 'mapbox://styles/mapbox/light-v11',
@@ -41,8 +42,8 @@ async function loadMapbox(accessToken) {
 
 // The user's position is one of `markers`. Mapbox's own location provider is never started.
 function LoadedMap(props) {
-  const { library, camera, markers, colorScheme, bottomInset, isMotionReduced } = props;
-  const { onCameraChange, onLoadError } = props;
+  const { library, camera, markers, colorScheme, bottomInset, onCameraChange, onLoadError } = props;
+  const isMotionReduced = useReducedMotion();
   const { MapView, Camera, MarkerView } = library;
   const cameraRef = useRef(null);
   const reportedCameraRef = useRef(null);

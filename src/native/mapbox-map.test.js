@@ -6,6 +6,7 @@ import { createMapboxMap } from './mapbox-map.js';
 const mockCalls = [];
 const mockSetCamera = jest.fn();
 
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 jest.mock('@rnmapbox/maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');

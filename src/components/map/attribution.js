@@ -17,7 +17,7 @@ export function Attribution({ style, textStyle }) {
       onPress={() => system.openUrl(COPYRIGHT_URL)}
       style={[styles.link, style]}
     >
-      <Text variant="tab" color="muted" style={textStyle}>
+      <Text variant="tab" color="muted" maxFontSizeMultiplier={1} style={textStyle}>
         © OpenStreetMap contributors, via BTC Map
       </Text>
     </PressTarget>

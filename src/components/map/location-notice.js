@@ -4,8 +4,8 @@ import { Notice } from '../common/notice.js';
 import { useDirectory } from './use-directory.js';
 
 const TEXT_BY_STATUS = {
-  denied: { title: 'Location is off', message: 'Allow it to see places near you' },
-  blocked: { title: 'Location is off', message: 'Allow it in your phone’s settings' },
+  denied: { title: 'Location is off', message: 'Allow it to see what’s near' },
+  blocked: { title: 'Location is off', message: 'Allow it in phone settings' },
   unavailable: { title: 'Couldn’t find your position', message: 'Tap to try again' },
 };
 

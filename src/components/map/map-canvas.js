@@ -1,6 +1,5 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getViewport } from '../../core/merchants/camera.js';
 import { clusterEntries } from '../../core/merchants/clusters.js';
@@ -22,7 +21,6 @@ export const MapCanvas = memo(function MapCanvas(props) {
   const { nativeViews, connectivity } = useServices();
   const { scheme } = useTheme();
   const mapColors = useMapColors();
-  const isMotionReduced = useReducedMotion();
   const position = useDirectory((state) => state.position);
 
   // A lost connection or a failed load falls back; the next connection tries Mapbox again.
@@ -58,7 +56,6 @@ export const MapCanvas = memo(function MapCanvas(props) {
         <nativeViews.MerchantMap
           {...mapProps}
           colorScheme={scheme}
-          isMotionReduced={isMotionReduced}
           onLoadError={() => setIsMapboxReachable(false)}
         />
       ) : (

@@ -42,5 +42,5 @@ export function MapControls({ camera, top, onCameraChange, onLocatePress }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: 14, gap: 8 },
+  controls: { position: 'absolute', right: 14, flexDirection: 'row-reverse', gap: 8 },
 });

@@ -17,6 +17,7 @@ import { MapControls } from './map-controls.js';
 import { MapPanel } from './map-panel.js';
 import { PlaceList } from './place-list.js';
 import { SearchField, SearchSuggestions } from './search-field.js';
+import { StatusBarFade } from './status-bar-fade.js';
 import { useDirectory } from './use-directory.js';
 import { useMapCamera } from './use-map-camera.js';
 import { useMapLayout } from './use-map-layout.js';
@@ -64,7 +65,7 @@ export function MapScreen() {
   const openMerchant = useCallback(
     (merchant) => {
       setSelectedId(merchant.id);
-      showCoordinate(merchant, Math.max(camera.zoom, STREET_ZOOM - 1));
+      showCoordinate(merchant, Math.max(camera.zoom, STREET_ZOOM));
       router.navigate({ pathname: '/merchant', params: { id: merchant.id } });
     },
     [camera.zoom, router, showCoordinate],
@@ -88,11 +89,16 @@ export function MapScreen() {
 
   function getListTitle() {
     if (showsCities) return 'Cities with the most places';
-    if (searchedQuery !== '') return `${formatCount(matches.length, 'place')}, nearest first`;
+    if (searchedQuery !== '') {
+      const countText = formatCount(matches.length, 'place');
+      return isWorldView && position === null ? countText : `${countText}, nearest first`;
+    }
     const isNearUser = position !== null && getDistanceMeters(position, origin) < NEAR_USER_METERS;
     return isNearUser ? 'Near you' : 'In this area';
   }
 
+  // Once the user has found an area of their own, a refused permission needs no reminder.
+  const showsLocationNotice = query === '' && (isWorldView || locationStatus === 'unavailable');
   const isSearchable = status === 'ready' || status === 'loading';
   return (
     <View style={styles.screen}>
@@ -107,6 +113,7 @@ export function MapScreen() {
           onMerchantPress={openMerchant}
           onClusterPress={openCluster}
         />
+        <StatusBarFade height={layout.expandedTop + 12} />
         {!isExpanded && (
           <MapControls
             camera={camera}
@@ -143,7 +150,7 @@ export function MapScreen() {
             header={
               <>
                 <SearchSuggestions query={query} onQueryChange={setQuery} />
-                {query === '' && <LocationNotice onPress={locateUser} />}
+                {showsLocationNotice && <LocationNotice onPress={locateUser} />}
               </>
             }
             title={getListTitle()}
@@ -163,8 +170,7 @@ export function MapScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // Mapbox's logo and attribution button take the left side.
-  attribution: { position: 'absolute', right: 12, left: 136, alignItems: 'flex-end' },
+  attribution: { position: 'absolute', right: 12, justifyContent: 'flex-end', paddingBottom: 8 },
   attributionText: {
     paddingHorizontal: 7,
     paddingVertical: 2,

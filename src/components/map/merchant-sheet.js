@@ -1,15 +1,17 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Bitcoin from 'lucide-react-native/icons/bitcoin';
-import MapIcon from 'lucide-react-native/icons/map';
+import Navigation from 'lucide-react-native/icons/navigation';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Zap from 'lucide-react-native/icons/zap';
 import { useMemo } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findMerchantById } from '../../core/merchants/merchant-index.js';
 import { parseWebAddress } from '../../core/shop/web-address.js';
+import { BUTTON_HEIGHT } from '../../lib/metrics.js';
 import { useServices } from '../../providers/application.js';
 import { useAction } from '../../providers/use-action.js';
 import { Chip } from '../common/chip.js';
@@ -19,10 +21,12 @@ import { Sheet } from '../common/sheet.js';
 import { EmptyState } from '../common/status-view.js';
 import { Text } from '../common/text.js';
 import { GlassButton } from '../glass/glass-button.js';
+import { GlassIconButton } from '../glass/glass-icon-button.js';
 import { getMerchantAppearance } from './merchant-appearance.js';
 import { useDirectory, useDistanceText } from './use-directory.js';
 
-const MAX_DETAILS_FRACTION = 0.48;
+// The sheet fits its content, so the details leave room for its header, its buttons and the screen's edges.
+const RESERVED_HEIGHT = 200;
 
 export function MerchantSheet() {
   const { id } = useLocalSearchParams();
@@ -43,6 +47,7 @@ function MerchantDetails({ merchant }) {
   const router = useRouter();
   const { system } = useServices();
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const distanceText = useDistanceText(merchant);
   const openMapsApp = useAction(() => system.openUrl(buildMapsAppUrl(merchant)));
   const { label, icon, color } = getMerchantAppearance(merchant);
@@ -51,7 +56,7 @@ function MerchantDetails({ merchant }) {
     <>
       <ScrollView
         nestedScrollEnabled
-        style={{ maxHeight: height * MAX_DETAILS_FRACTION }}
+        style={{ maxHeight: height - insets.top - insets.bottom - RESERVED_HEIGHT }}
         contentContainerStyle={styles.details}
       >
         <View style={styles.summary}>
@@ -85,12 +90,17 @@ function MerchantDetails({ merchant }) {
         )}
       </ScrollView>
       <View style={styles.actions}>
-        <GlassButton label="Scan to pay" icon={ScanLine} onPress={() => router.replace('/scan')} />
-        <GlassButton
+        <GlassIconButton
           label="Open in Maps"
-          icon={MapIcon}
-          variant="secondary"
+          icon={Navigation}
+          size={BUTTON_HEIGHT}
           onPress={() => openMapsApp.run()}
+        />
+        <GlassButton
+          label="Scan to pay"
+          icon={ScanLine}
+          onPress={() => router.replace('/scan')}
+          style={styles.mainAction}
         />
       </View>
     </>
@@ -124,5 +134,6 @@ const styles = StyleSheet.create({
   details: { gap: 14 },
   summary: { alignItems: 'center', gap: 6 },
   methods: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
-  actions: { gap: 10 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  mainAction: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN } from '../../lib/metrics.js';
@@ -21,8 +21,13 @@ export function PlaceList(props) {
   const { header, title, merchants, cities, onMerchantPress, onCityPress, onClearSearch } = props;
   const insets = useTabInsets();
   const items = cities ?? merchants;
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [items]);
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id ?? `${item.lat},${item.lon}`}
       renderItem={({ item }) =>

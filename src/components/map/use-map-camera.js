@@ -1,14 +1,17 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { CITY_ZOOM, getNearbyCamera, getWorldCamera } from '../../core/merchants/camera.js';
+import { getNearbyCamera, getWorldCamera } from '../../core/merchants/camera.js';
 import { findNearestMerchants } from '../../core/merchants/merchant-index.js';
 import { useApplication, useServices } from '../../providers/application.js';
 
 const NEARBY_MERCHANT_COUNT = 5;
+// Mapbox adjusts the world view to fit, which must not count as the user choosing an area.
+const MAX_FOLLOWING_ZOOM = 1;
 
 /**
  * Loads the merchants and the position, and owns the camera. It starts on the world and moves to
- * the user once located, unless the user has moved it since.
+ * the user once located, unless the user has zoomed in since.
  */
 export function useMapCamera(size) {
   const { merchants } = useApplication();
@@ -19,30 +22,32 @@ export function useMapCamera(size) {
   const centerOnPosition = useEffectEvent(({ position, entries, status }) => {
     if (!isFollowingRef.current || position === null || status === 'loading') return;
     isFollowingRef.current = false;
-    const furthest = findNearestMerchants(entries, position, NEARBY_MERCHANT_COUNT).at(-1);
-    setCamera(
-      furthest ? getNearbyCamera(position, furthest, size) : { ...position, zoom: CITY_ZOOM },
-    );
+    const nearest = findNearestMerchants(entries, position, NEARBY_MERCHANT_COUNT);
+    setCamera(getNearbyCamera(position, nearest, size));
   });
 
   useEffect(() => {
-    const unsubscribeStore = merchants.store.subscribe((state) => centerOnPosition(state));
-    // The user may have travelled, or changed the permission in the system settings.
-    const unsubscribeAppState = appState.subscribe((state) => {
-      const isLocating = merchants.store.getState().locationStatus === 'locating';
-      if (state === 'active' && !isLocating) merchants.locate();
-    });
+    const unsubscribe = merchants.store.subscribe((state) => centerOnPosition(state));
     merchants.load();
-    merchants.locate();
     return () => {
-      unsubscribeStore();
-      unsubscribeAppState();
+      unsubscribe();
       merchants.clearLocation();
     };
-  }, [merchants, appState]);
+  }, [merchants]);
+
+  // The user may have travelled, or changed the permission, since the map was last in view.
+  useFocusEffect(
+    useCallback(() => {
+      function refreshLocation() {
+        if (merchants.store.getState().locationStatus !== 'locating') merchants.locate();
+      }
+      refreshLocation();
+      return appState.subscribe((state) => state === 'active' && refreshLocation());
+    }, [merchants, appState]),
+  );
 
   const moveCamera = useCallback((nextCamera) => {
-    isFollowingRef.current = false;
+    if (nextCamera.zoom > MAX_FOLLOWING_ZOOM) isFollowingRef.current = false;
     setCamera(nextCamera);
   }, []);
 

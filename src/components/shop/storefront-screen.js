@@ -72,7 +72,8 @@ export function StorefrontScreen() {
           ref={pageRef}
           url={url}
           onMessage={receiveMessage}
-          onExternalLink={setExternalUrl}
+          // The first link stays, so the page cannot swap it under the user's finger.
+          onExternalLink={(linkUrl) => setExternalUrl((current) => current ?? linkUrl)}
           onHistoryChange={setCanGoBack}
           onRetry={() => setAttemptCount(attemptCount + 1)}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { createCheckout, getOrderStatus } from '../../core/shop/checkout.js';
@@ -13,19 +13,34 @@ const EXPIRY_CHECK_INTERVAL_MS = 5000;
 export function useCheckout() {
   const navigation = useNavigation();
   const { storefront, network, clock } = useServices();
-  const { lightning, hotWallet } = useRuntime();
+  const { lightning, onchainWallets } = useRuntime();
   const openPayment = useOpenPayment();
   const [checkout] = useState(() => createCheckout({ storefront, network }));
   const { order, error } = useStore(checkout.store);
-  const lightningActivities = useStore(lightning.store, (state) => state.activities);
-  const onchainActivities = useStore(hotWallet.store, (state) => state.activities);
+  const walletsById = useStore(onchainWallets.store, (state) => state.walletsById);
+  const payers = useMemo(
+    () => [lightning, ...Object.values(walletsById)],
+    [lightning, walletsById],
+  );
   const nowMs = useNow(EXPIRY_CHECK_INTERVAL_MS);
-  const activities = [...lightningActivities, ...onchainActivities];
+
+  // Review can pay from Spending, Savings or any hardware wallet, so all of them are watched.
+  const subscribeToPayers = useCallback(
+    (listener) => {
+      const unsubscribes = payers.map(({ store }) => store.subscribe(listener));
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    [payers],
+  );
+
+  function getStatus(checkedOrder, timeMs) {
+    const activities = payers.flatMap(({ store }) => store.getState().activities);
+    return getOrderStatus(checkedOrder, { activities, nowMs: timeMs });
+  }
 
   function reviewOrder(reviewedOrder) {
     // While another screen is on top, a new order must not replace what the user is confirming.
-    if (!navigation.isFocused()) return;
-    if (getOrderStatus(reviewedOrder, { activities, nowMs: clock.now() }) !== 'unpaid') return;
+    if (!navigation.isFocused() || getStatus(reviewedOrder, clock.now()) !== 'unpaid') return;
     openPayment({ text: reviewedOrder.paymentText, source: 'shop' });
   }
 
@@ -34,6 +49,9 @@ export function useCheckout() {
     if (newOrder) reviewOrder(newOrder);
   }
 
-  const orderStatus = order && getOrderStatus(order, { activities, nowMs });
+  const orderStatus = useSyncExternalStore(
+    subscribeToPayers,
+    () => order && getStatus(order, nowMs),
+  );
   return { order, orderStatus, error, receiveMessage, reviewOrder };
 }

@@ -10,8 +10,11 @@ import {
 export const MIN_ZOOM = -0.8;
 export const MAX_ZOOM = 19;
 export const CITY_ZOOM = 12;
-export const STREET_ZOOM = 16;
-const FIT_PADDING_POINTS = 72;
+export const STREET_ZOOM = 15;
+const MIN_NEARBY_ZOOM = 5;
+const MAX_NEARBY_ZOOM = 14;
+const NEARBY_PADDING_POINTS = 48;
+const FIT_PADDING_POINTS = 64;
 
 /** Shows the world across the width of the view. */
 export function getWorldCamera(size) {
@@ -64,14 +67,19 @@ export function getClusterCamera(bounds, camera, size) {
   return { ...unprojectPoint(center), zoom: clampZoom(zoom) };
 }
 
-/** Centres on `position`, close enough for a walk but far enough to include `merchant`. */
-export function getNearbyCamera(position, merchant, size) {
+/** Centres on `position`, close enough for a walk but far enough to include `merchants`. */
+export function getNearbyCamera(position, merchants, size) {
   const center = projectCoordinate(position);
-  const target = projectCoordinate(merchant);
-  const radiusPoints = Math.max(Math.min(size.width, size.height) / 2 - FIT_PADDING_POINTS, 40);
-  const worldSizePoints = radiusPoints / Math.hypot(center.x - target.x, center.y - target.y);
-  const zoom = clampNumber(getZoomForWorldSize(worldSizePoints), 5, 14);
-  return { lat: position.lat, lon: position.lon, zoom };
+  const halfWidth = Math.max(size.width / 2 - NEARBY_PADDING_POINTS, 1);
+  const halfHeight = Math.max(size.height / 2 - NEARBY_PADDING_POINTS, 1);
+  const worldSizes = merchants
+    .map(projectCoordinate)
+    .flatMap(({ x, y }) => [
+      halfWidth / Math.abs(x - center.x),
+      halfHeight / Math.abs(y - center.y),
+    ]);
+  const zoom = getZoomForWorldSize(Math.min(...worldSizes));
+  return { ...position, zoom: clampNumber(zoom, MIN_NEARBY_ZOOM, MAX_NEARBY_ZOOM) };
 }
 
 function clampZoom(zoom) {

@@ -32,6 +32,6 @@ test('a pan stops at the edge of the world', () => {
 
 test('the nearby camera shows a merchant that is 30 km away', () => {
   const merchant = { lat: 47, lon: 8.4 };
-  const { x } = getRoundedPoint(getNearbyCamera(CAMERA, merchant, SIZE), merchant);
+  const { x } = getRoundedPoint(getNearbyCamera(CAMERA, [merchant], SIZE), merchant);
   assert.ok(x > SIZE.width / 2 && x < SIZE.width);
 });

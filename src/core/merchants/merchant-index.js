@@ -53,9 +53,8 @@ export function searchEntries(entries, query) {
   // The longest word is the most selective, so the later passes have little left to scan.
   words.sort((first, second) => second.length - first.length);
   const prefixes = words.map((word) => (UNSPACED_SCRIPT.test(word) ? word : ` ${word}`));
-  const substringMatches = words.reduce(filterByText, entries);
-  const prefixMatches = prefixes.reduce(filterByText, substringMatches);
-  return prefixMatches.length > 0 ? prefixMatches : substringMatches;
+  const prefixMatches = prefixes.reduce(filterByText, entries);
+  return prefixMatches.length > 0 ? prefixMatches : words.reduce(filterByText, entries);
 }
 
 function filterByText(entries, text) {

@@ -19,25 +19,29 @@ const STATUSES_BY_UPDATE = new Map([
  */
 export function createCheckout({ storefront, network }) {
   const store = createStore(() => ({ order: null, error: null }));
-  const knownOrderKeys = new Set();
+  const ordersByKey = new Map();
 
   function addOrder(message) {
     const order = createOrder(message, network);
-    const key = order.paymentHash ?? order.address;
-    if (knownOrderKeys.has(key)) return null;
-    if (knownOrderKeys.size >= MAX_ORDER_COUNT) {
+    const knownOrder = ordersByKey.get(getOrderKey(order));
+    if (!knownOrder && ordersByKey.size >= MAX_ORDER_COUNT) {
       throw createOrderError(`exceeds ${MAX_ORDER_COUNT} orders in one visit`);
     }
-    knownOrderKeys.add(key);
-    store.setState({ order, error: null });
-    return order;
+    // A repeated order becomes the current one again, since it is the one that the page shows.
+    setCurrentOrder(knownOrder ?? order);
+    return knownOrder ? null : order;
   }
 
   function updateOrder({ event, invoiceId, status }) {
     const { order } = store.getState();
     const storefrontStatus = event === 'invoice_complete' ? 'paid' : STATUSES_BY_UPDATE.get(status);
-    if (!storefrontStatus || order?.invoiceId !== invoiceId) return;
-    store.setState({ order: { ...order, storefrontStatus } });
+    if (storefrontStatus && order?.invoiceId === invoiceId)
+      setCurrentOrder({ ...order, storefrontStatus });
+  }
+
+  function setCurrentOrder(order) {
+    ordersByKey.set(getOrderKey(order), order);
+    store.setState({ order, error: null });
   }
 
   return {
@@ -72,6 +76,10 @@ export function getOrderStatus(order, { activities, nowMs }) {
   if (statuses.includes('pending')) return 'sending';
   const isPastExpiry = order.expiresAtMs !== null && nowMs >= order.expiresAtMs;
   return isPastExpiry || order.storefrontStatus === 'expired' ? 'expired' : 'unpaid';
+}
+
+function getOrderKey({ paymentHash, address }) {
+  return paymentHash ?? address;
 }
 
 function isPaymentOfOrder(activity, { paymentHash, address }) {

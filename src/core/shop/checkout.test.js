@@ -96,6 +96,14 @@ test('a second invoice is a new order', () => {
   assert.equal(postMessage({ ...INTENT, paymentUri: encoded }).paymentHash, paymentHash);
 });
 
+test('returning to an earlier order makes it current without opening it', () => {
+  const { postMessage, getState } = createHarness();
+  postMessage(INTENT);
+  postMessage({ ...INTENT, paymentUri: createInvoice().encoded });
+  assert.equal(postMessage(INTENT), null);
+  assert.equal(getState().order.paymentHash, invoice.paymentHash);
+});
+
 for (const [description, paymentUri] of [
   ['no amount', createInvoice({ amountMsat: null }).encoded],
   ['an invoice of another network', createInvoice({ network: 'mainnet' }).encoded],

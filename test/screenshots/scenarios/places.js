@@ -73,6 +73,22 @@ export async function shopPurchase(phone) {
   await phone.capture('order-unpaid');
   await phone.press('How to redeem');
   await phone.capture('external-link');
+  await phone.press('Stay');
+  await phone.press(/^Review and pay/);
+  await phone.press('Confirm with PIN');
+  await phone.enterPin();
+  await phone.press('Done');
+  await phone.waitForText('Order paid');
+  await phone.capture('order-paid');
+}
+
+export async function shopLoading(phone) {
+  await phone.setUpWallet();
+  await phone.run(({ services }) => {
+    services.nativeViews.Storefront = () => null;
+  });
+  await openGiftCards(phone);
+  await phone.capture('storefront-loading');
 }
 
 export async function shopOffline(phone) {
