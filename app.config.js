@@ -1,9 +1,32 @@
 import packageJson from './package.json' with { type: 'json' };
 import { SPLASH_MARK_SIZE } from './src/lib/brand.js';
 import { COLORS_BY_SCHEME } from './src/lib/colors.js';
+import { WIDGET_NAMES } from './src/widgets/widget-names.js';
 
 const APPLICATION_ID = 'app.holdfast.wallet';
 const { light, dark } = COLORS_BY_SCHEME;
+
+const WIDGETS = [
+  { name: WIDGET_NAMES.balance, description: 'Your Savings and Spending in one figure.' },
+  { name: WIDGET_NAMES.fees, description: 'On-chain fees, and whether it is a good time to send.' },
+];
+
+const IOS_WIDGETS = WIDGETS.map((widget) => ({
+  ...widget,
+  displayName: widget.name,
+  ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+}));
+
+const ANDROID_WIDGETS = WIDGETS.map((widget) => ({
+  ...widget,
+  label: widget.name,
+  minWidth: '160dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal',
+  updatePeriodMillis: 30 * 60 * 1000,
+}));
 
 export default {
   name: 'Holdfast',
@@ -30,9 +53,14 @@ export default {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    './plugins/with-no-remote-services.cjs',
+    './plugins/with-no-android-backup.cjs',
+    './plugins/with-private-widget-images.cjs',
+    './plugins/with-wake-to-pay.cjs',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -75,5 +103,15 @@ export default {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.onchain }],
     '@rnmapbox/maps',
+    'expo-background-task',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: IOS_WIDGETS,
+      },
+    ],
+    ['react-native-android-widget', { widgets: ANDROID_WIDGETS }],
   ],
 };

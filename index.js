@@ -3,10 +3,13 @@ import './src/native/install-random.js';
 import { registerRootComponent } from 'expo';
 
 import { createApplication } from './src/core/application.js';
+import { runBackgroundTask } from './src/core/background/background-task.js';
+import { defineBackgroundTask } from './src/native/background-work.js';
 import { createNativeServices } from './src/native/services.js';
 import { Root } from './src/root.js';
 
 const application = createApplication(createNativeServices());
+defineBackgroundTask(() => runBackgroundTask(application));
 application.start();
 
 function App() {

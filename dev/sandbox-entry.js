@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { createApplication } from '../src/core/application.js';
+import * as serverFixtures from './fixtures/chain-servers.js';
 import * as credentials from './fixtures/credentials.js';
 import * as hardwareFixtures from './fixtures/hardware-wallet.js';
 import * as walletFixtures from './fixtures/wallet.js';
@@ -23,7 +24,7 @@ export function createSandboxApplication() {
     application,
     router,
     waitUntil,
-    fixtures: { ...credentials, ...hardwareFixtures, ...walletFixtures },
+    fixtures: { ...credentials, ...hardwareFixtures, ...serverFixtures, ...walletFixtures },
     get runtime() {
       return application.store.getState().runtime;
     },

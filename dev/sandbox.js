@@ -1,4 +1,5 @@
 import { createFakeAppState } from './fakes/app-state.js';
+import { createFakeBackgroundWork } from './fakes/background-work.js';
 import { createFakeBiometrics } from './fakes/biometrics.js';
 import { createMemoryCacheStorage } from './fakes/cache-storage.js';
 import { createFakeCamera } from './fakes/camera.js';
@@ -17,6 +18,7 @@ import { createFakePriceClient } from './fakes/price-client.js';
 import { createFakeScreenPrivacy } from './fakes/screen-privacy.js';
 import { createFakeSecureStore } from './fakes/secure-store.js';
 import { createFakeHaptics, createFakeSharing, createFakeSystem } from './fakes/system.js';
+import { createFakeWidgets } from './fakes/widgets.js';
 import { createRegtestChain } from './regtest/chain.js';
 import { createInProcessChainClient } from './regtest/in-process-client.js';
 import { createDevStorefrontConfig } from './storefront/config.js';
@@ -31,6 +33,7 @@ export function createFakePhoneServices(clock = createFakeClock()) {
     hardwareSigner: createFakeHardwareSigner({ isAutoApproving: true }),
     merchantSource: createFakeMerchantSource(),
     appState: createFakeAppState(),
+    backgroundWork: createFakeBackgroundWork(),
     biometrics: createFakeBiometrics({ kind: null }),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
@@ -43,6 +46,7 @@ export function createFakePhoneServices(clock = createFakeClock()) {
     screenPrivacy: createFakeScreenPrivacy(),
     sharing: createFakeSharing(),
     system: createFakeSystem(),
+    widgets: createFakeWidgets(),
   };
 }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useState } from 'react';
 
+import { PaymentLinkHandler } from '../../src/components/send/payment-link-handler.js';
 import {
   FULL_SCREEN_MODAL_OPTIONS,
   getStackOptions,
@@ -39,6 +40,7 @@ export default function WalletLayout() {
           {declareScreens(FULL_SCREEN_ROUTES, FULL_SCREEN_MODAL_OPTIONS)}
           {declareScreens(SHEET_ROUTES, SHEET_OPTIONS)}
         </Stack>
+        <PaymentLinkHandler />
       </FiatProvider>
     </RuntimeContext>
   );

@@ -33,13 +33,20 @@ export function createApplication(services) {
       if (!security.store.getState().hasWallet || store.getState().runtime) return;
       const runtime = await startRuntime({ services, settings, registry, vault: security.vault });
       store.setState({ runtime });
+      // The user can forbid background work; the reminders then protect the channels.
+      services.backgroundWork.scheduleTask().catch(() => {});
     });
   }
 
   // A wipe can finish at a later launch, so whatever shows wallet data outside the app is cleared
   // whenever there is no wallet.
-  async function clearSystemState() {
-    await services.notifications.cancelAll();
+  function clearSystemState() {
+    const { notifications, widgets, backgroundWork } = services;
+    return Promise.allSettled([
+      notifications.cancelAll(),
+      widgets.clear(),
+      backgroundWork.cancelTask(),
+    ]);
   }
 
   async function loadStoredState() {

@@ -1,3 +1,4 @@
+import { createWakeToPay } from './background/wake-to-pay.js';
 import { createBackupService } from './backup/backup-service.js';
 import { createChainConnection } from './chain/chain-connection.js';
 import { HOT_WALLET_ID } from './constants.js';
@@ -7,6 +8,7 @@ import { createLightningService } from './lightning/lightning-service.js';
 import { createOnchainWallets } from './onchain-wallets.js';
 import { createPaymentService } from './payments/payment-service.js';
 import { createQuickPay } from './payments/quick-pay.js';
+import { createWidgetService } from './widgets/widget-service.js';
 
 /**
  * Starts everything that runs while a wallet exists, locked or not. It resolves once the stored
@@ -37,6 +39,8 @@ export async function startRuntime({ services, settings, registry, vault }) {
     const quickPay = await startPart(createQuickPay({ ...shared, lightning }));
     const payments = await startPart(createPaymentService({ ...shared, lightning, quickPay }));
     const backup = await startPart(createBackupService({ ...shared, lightning }));
+    const widgets = await startPart(createWidgetService({ ...shared, hotWallet, lightning }));
+    await startPart(createWakeToPay({ ...shared, lightning }));
     const hardware = createHardwareService(shared);
     startedParts.push(hardware);
 
@@ -59,6 +63,7 @@ export async function startRuntime({ services, settings, registry, vault }) {
       payments,
       backup,
       hardware,
+      widgets,
       refresh,
       stop,
     };

@@ -5,6 +5,7 @@ import { DEFAULT_PEERS } from '../core/lightning/default-peers.js';
 import { createPriceClient } from '../core/prices/price-client.js';
 import { createStorefrontConfig } from '../core/shop/storefront-config.js';
 import { appState } from './app-state.js';
+import { backgroundWork } from './background-work.js';
 import { biometrics } from './biometrics.js';
 import { createCamera } from './camera.js';
 import { createChainClient } from './chain-client.js';
@@ -26,14 +27,16 @@ import { secureStore } from './secure-store.js';
 import { sharing } from './sharing.js';
 import { StorefrontWebView } from './storefront-web-view.js';
 import { clock, getLocale, system } from './system.js';
+import { createWidgets } from './widgets.js';
 
 /** The production services: mainnet, and the phone's own modules. */
 export function createNativeServices() {
   const { createLightningNode, EngineHost } = createNativeLightning();
+  const locale = getLocale();
   return {
     network: 'mainnet',
     defaultServerUrl: 'https://mempool.space/api',
-    locale: getLocale(),
+    locale,
     clock,
     fetch,
     database: createDatabase('wallet.db'),
@@ -50,6 +53,7 @@ export function createNativeServices() {
       integrationName: process.env.EXPO_PUBLIC_BITREFILL_INTEGRATION_NAME,
     }),
     appState,
+    backgroundWork,
     biometrics,
     camera: createCamera(),
     clipboard,
@@ -62,6 +66,7 @@ export function createNativeServices() {
     screenPrivacy: createScreenPrivacy(),
     sharing,
     system,
+    widgets: createWidgets({ locale, clock, cacheStorage: AsyncStorage }),
     nativeViews: {
       EngineHost,
       Scanner,

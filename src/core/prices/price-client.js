@@ -5,7 +5,8 @@ import { WalletError } from '../errors.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_REPLY_LENGTH = 10_000;
-const MAX_PRICE_AGE_MS = 60 * 60 * 1000;
+
+export const MAX_PRICE_AGE_MS = 60 * 60 * 1000;
 
 const replySchema = v.pipe(
   v.string(),

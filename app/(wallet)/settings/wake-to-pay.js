@@ -1,0 +1,1 @@
+export { WakeToPayScreen as default } from '../../../src/components/wake-to-pay/wake-to-pay-screen.js';

@@ -1,0 +1,1 @@
+export { WidgetsScreen as default } from '../../../src/components/widgets/widgets-screen.js';
