@@ -1,4 +1,4 @@
-import { createYielder } from '../scheduling.js';
+import { yieldIfDue } from './steps.js';
 
 const BATCH_SIZE = 20;
 
@@ -19,7 +19,6 @@ export function createAddressScanner({ state, serverChecks }) {
    * of its chain. With `onProgress`, what is found is published while the scan runs.
    */
   async function scanAddresses({ gapLimit, isDue, onProgress, isCancelled = () => false }) {
-    const yieldIfDue = createYielder();
     const cursors = new Map(chains.map((chain) => [chain, 0]));
     const getEndIndex = (chain) => chain.lastUsedIndex + 1 + gapLimit;
     const hasRemainder = (chain) => cursors.get(chain) < getEndIndex(chain);

@@ -128,6 +128,18 @@ describe('a reorganisation', () => {
     assert.equal(getState().balanceSat, 0);
   });
 
+  test("that confirms the sender's replacement instead counts that one", async () => {
+    const { wallet, regtestChain, getState } = await startRegtestWallet({ coinAmountsSat: [9000] });
+    const [{ txid }] = getState().utxos;
+    regtestChain.reorganize(1, { transactions: [regtestChain.encodeFundingReplacement(txid)] });
+
+    await wallet.sync();
+
+    const statuses = getState().activities.map((activity) => activity.status);
+    assert.deepEqual(statuses.sort(), ['confirmed', 'replaced']);
+    assert.equal(getState().balanceSat, 9000);
+  });
+
   test('that confirms a conflicting payment makes the first one double-spent', async () => {
     const fixture = await startRegtestWallet({ coinAmountsSat: [50_000] });
     const { wallet, regtestChain, planSend, signPlan, getActivity, getState } = fixture;

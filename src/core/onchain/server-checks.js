@@ -1,3 +1,4 @@
+import { assertServerIsCurrent } from '../chain/server-check.js';
 import { createSerialQueue } from '../scheduling.js';
 import { forEachInSteps, runInSlices } from './steps.js';
 import {
@@ -15,12 +16,16 @@ const CONCURRENT_REQUEST_COUNT = 20;
  * Asks the server about transactions and addresses, and stores the answers as deferred changes.
  * One check runs at a time, so an older answer never overwrites a newer one.
  */
-export function createServerChecks({ state, chain, clock }) {
+export function createServerChecks({ state, chain, clock, settings }) {
   const enqueueCheck = createSerialQueue();
 
   /** Stores the tip, and the status of every transaction that can have changed since the last. */
   async function checkTransactions() {
+    const { serverUrl } = settings.store.getState();
     const tip = await chain.client.getTip();
+    // Only a server's own word counts against it, so that a false height ends with that server.
+    const previous = state.getCheckpoint();
+    if (serverUrl === previous.serverUrl) assertServerIsCurrent(tip, previous.tip);
     const settledHeight = await getSettledHeight(tip);
     const unsettledRecords = [];
     await runInSlices(
@@ -32,7 +37,7 @@ export function createServerChecks({ state, chain, clock }) {
     const statusesByTxid = await fetchStatuses(unsettledRecords);
     await state.commitDeferred(async () => ({
       records: await runInSlices(applyStatuses(statusesByTxid)),
-      checkpoint: { tip: { height: tip.height, hash: tip.hash } },
+      checkpoint: { serverUrl, tip: { height: tip.height, hash: tip.hash } },
     }));
   }
 
@@ -67,11 +72,11 @@ export function createServerChecks({ state, chain, clock }) {
   async function checkAddresses(entries) {
     state.assertRunning();
     const statuses = await chain.client.getScriptStatuses(entries.map((entry) => entry.script));
-    const changedEntries = entries
-      .map((entry, index) => ({ ...entry, status: statuses[index], isChecked: true }))
-      .filter(
-        (entry, index) => !entries[index].isChecked || entry.status !== entries[index].status,
-      );
+    const changedEntries = entries.flatMap((entry, index) =>
+      isUpToDate(entry, statuses[index])
+        ? []
+        : { ...entry, status: statuses[index], isChecked: true },
+    );
     if (changedEntries.length === 0) return;
 
     const histories = await Promise.all(
@@ -103,6 +108,11 @@ export function createServerChecks({ state, chain, clock }) {
         txids: histories[index].map((item) => item.txid),
       })),
     }));
+  }
+
+  function isUpToDate({ isChecked, status, txids }, serverStatus) {
+    const records = state.getRecords();
+    return isChecked && status === serverStatus && txids.every((txid) => records.has(txid));
   }
 
   /** Returns the new and the changed records. */

@@ -2,9 +2,9 @@ import { schnorr, secp256k1 } from '@noble/curves/secp256k1.js';
 import { bytesToHex, hexToBytes, isBytes } from '@noble/hashes/utils.js';
 
 import { WalletError } from '../errors.js';
-import { createYielder } from '../scheduling.js';
 import { getRedeemScript } from './addresses.js';
 import { createSighasher, SIGHASH_ALL, SIGHASH_DEFAULT } from './sighash.js';
+import { yieldIfDue } from './steps.js';
 import {
   decodeTransaction,
   encodeTransaction,
@@ -36,7 +36,6 @@ export async function signPlan({ plan, signer, accounts, readTransactionHex }) {
 
 /** A legacy signature does not commit to the amount, so an understated one would become fee. */
 async function attachPreviousTransactions(inputs, readTransactionHex) {
-  const yieldIfDue = createYielder();
   const parentsByTxid = new Map();
   for (const txid of new Set(inputs.map((input) => input.txid))) {
     const hex = await readTransactionHex(txid);
@@ -68,7 +67,6 @@ function orderSignatures(results, inputCount) {
 }
 
 async function verifySignatures(plan, signatures) {
-  const yieldIfDue = createYielder();
   const getSighash = createSighasher(plan);
   for (const [inputIndex, input] of plan.inputs.entries()) {
     const verify = input.addressType === 'p2tr' ? verifySchnorr : verifyEcdsa;

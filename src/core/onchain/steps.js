@@ -5,6 +5,9 @@ import { createYielder } from '../scheduling.js';
 
 const SORT_RUN_LENGTH = 256;
 
+// One time slice for all computations: several short ones in a row block as long as a long one.
+export const yieldIfDue = createYielder();
+
 /** Runs the generator `steps` without a pause and returns its result. */
 export function runToCompletion(steps) {
   let step = steps.next();
@@ -14,13 +17,11 @@ export function runToCompletion(steps) {
 
 /** Runs the generator `steps` in time slices and resolves with its result. */
 export async function runInSlices(steps) {
-  const yieldIfDue = createYielder();
-  let step = steps.next();
-  while (!step.done) {
+  for (;;) {
     await yieldIfDue();
-    step = steps.next();
+    const step = steps.next();
+    if (step.done) return step.value;
   }
-  return step.value;
 }
 
 /** Calls `visit` for each element of `items`, in steps of `stepSize` elements. */

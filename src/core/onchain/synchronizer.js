@@ -18,8 +18,9 @@ export const INITIAL_SEARCH = { ...INITIAL_SCAN, foundTransactionCount: 0 };
  * The second covers the remaining addresses. They run independently, so that a long second pass
  * never delays the news of a payment.
  */
-export function createSynchronizer({ state, store, chain, clock, resendTransactions }) {
-  const serverChecks = createServerChecks({ state, chain, clock });
+export function createSynchronizer({ resendTransactions, ...context }) {
+  const { state, store, chain, clock } = context;
+  const serverChecks = createServerChecks(context);
   const scanner = createAddressScanner({ state, serverChecks });
   const requestPriorityPass = coalesceCalls(runPriorityPass);
   const requestRotationPass = coalesceCalls(runRotationPass);

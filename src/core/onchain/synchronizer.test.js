@@ -258,6 +258,30 @@ describe('routine refresh', () => {
   });
 });
 
+describe('a server that is far behind the stored tip', () => {
+  async function restartOnShorterChain() {
+    const { wallet, database, mineAndSync } = await startRegtestWallet({ coinAmountsSat: [9000] });
+    await mineAndSync(50);
+    await wallet.stop();
+    return startRegtestWallet({ database });
+  }
+
+  test('changes no balance', async () => {
+    const { getState } = await restartOnShorterChain();
+
+    assert.deepEqual([getState().errorCode, getState().balanceSat], ['SERVER_BEHIND', 9000]);
+  });
+
+  test('is believed when the stored tip came from another server', async () => {
+    const { wallet, settings, getState } = await restartOnShorterChain();
+    await settings.update({ serverUrl: 'https://other.example/api' });
+
+    await wallet.sync({ isFull: true });
+
+    assert.deepEqual([getState().errorCode, getState().balanceSat], [null, 0]);
+  });
+});
+
 describe('receive addresses', () => {
   test('asking 30 times gives the same address', async () => {
     const { wallet } = await startRegtestWallet();

@@ -21,6 +21,7 @@ export function createWalletState({ record: wallet, network, storage, labels, st
   const enqueueTask = createSerialQueue();
   let recordsByTxid = new Map();
   let checkpoint = {
+    serverUrl: null,
     tip: null,
     lastSyncedAtMs: null,
     rotationIndex: 0,
@@ -159,7 +160,6 @@ export function createWalletState({ record: wallet, network, storage, labels, st
   async function extendChain(chain, entryCount) {
     const missingCount = entryCount - chain.entries.length;
     if (missingCount <= 0) return;
-    await yieldToEventLoop();
     const addresses = await runInSlices(chain.deriveInSteps(chain.entries.length, missingCount));
     await write({ addresses: addresses.map(createAddressEntry) });
   }
