@@ -37,7 +37,14 @@ export default {
   userInterfaceStyle: 'automatic',
   scheme: ['holdfast', 'bitcoin', 'lightning'],
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: false,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Holdfast can connect to your own Bitcoin server or Lightning node on your network.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -53,6 +60,8 @@ export default {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CHANGE_NETWORK_STATE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
@@ -60,6 +69,7 @@ export default {
     './plugins/with-no-remote-services.cjs',
     './plugins/with-no-android-backup.cjs',
     './plugins/with-private-widget-images.cjs',
+    './plugins/with-single-location-permission.cjs',
     './plugins/with-wake-to-pay.cjs',
     ['expo-router', { sitemap: false }],
     [

@@ -1,8 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 
 import { AppProviders } from './providers/app-providers.js';
-
-const routeContext = require.context('../app', true, /\.js$/);
+import { routeContext } from './route-context.js';
 
 /** The app's component. Each entry point passes in the application built from its services. */
 export function Root({ application }) {

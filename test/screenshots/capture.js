@@ -1,5 +1,6 @@
 // `npm run screenshots -- [FEATURE [SCENARIO...]]` runs the scenarios of scenarios/FEATURE.js and
 // writes screenshots/FEATURE/. A scenario is an exported async function of the phone.
+import assert from 'node:assert/strict';
 import { mkdirSync, readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 
@@ -35,6 +36,7 @@ async function runScenario(feature, name, scenario) {
   try {
     await scenario(phone);
     if (phone.pageErrors.length > 0) throw phone.pageErrors[0];
+    assert.ok(phone.accessibilityProblems.length === 0, phone.accessibilityProblems.join('\n'));
     console.log(`captured ${feature} ${name}`);
   } catch (error) {
     process.exitCode = 1;

@@ -1,9 +1,10 @@
 import { TEST_PIN } from '../../dev/fixtures/credentials.js';
+import { listAccessibilityProblems, scaleText } from './page-checks.js';
 
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 300_000;
 const SETTLE_DELAY_MS = 300;
-const COLOR_SCHEMES = ['light', 'dark'];
+const COLOR_SCHEMES = ['dark', 'light'];
 const DEVICES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -14,6 +15,7 @@ export async function openPhone({ browser, appUrl, locale = 'en-US', getOutputPa
   const page = await browser.newPage({ locale, deviceScaleFactor: 2, reducedMotion: 'reduce' });
   const devToolsSession = await page.context().newCDPSession(page);
   const pageErrors = [];
+  const accessibilityProblems = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
@@ -37,17 +39,27 @@ export async function openPhone({ browser, appUrl, locale = 'en-US', getOutputPa
     return page.getByRole(role, { name, exact: true }).last().click();
   }
 
-  /** Saves the current screen for each device and appearance. */
+  async function saveScreenshot(fileName) {
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: getOutputPath(fileName) });
+  }
+
+  /** Saves the current screen for each device and appearance, and once with 200% text. */
   async function capture(name) {
     for (const device of DEVICES) {
       await emulateDevice(device);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
-        await page.waitForTimeout(SETTLE_DELAY_MS);
-        await page.screenshot({ path: getOutputPath(`${name}.${device.width}-${colorScheme}`) });
+        await saveScreenshot(`${name}.${device.width}-${colorScheme}`);
+      }
+      for (const problem of await page.evaluate(listAccessibilityProblems)) {
+        accessibilityProblems.push(`${name} at ${device.width}: ${problem}`);
       }
     }
+    const restoreText = await page.evaluateHandle(scaleText, 2);
+    await saveScreenshot(`${name}.large-text`);
+    await restoreText.evaluate((restore) => restore());
   }
 
   /** `options` are those of the `setUpWallet` fixture. Ends on Home. */
@@ -71,6 +83,7 @@ export async function openPhone({ browser, appUrl, locale = 'en-US', getOutputPa
   return {
     page,
     pageErrors,
+    accessibilityProblems,
     run,
     waitForText,
     press,

@@ -24,10 +24,9 @@ const TABS_BY_ROUTE_NAME = {
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const insets = useTabInsets();
-  const isMapOpen = state.routes[state.index].name === 'map';
   return (
     <View style={[styles.overlay, { paddingBottom: insets.tabBarOffset }]}>
-      {!isMapOpen && <BottomFade height={insets.bottom} />}
+      <BottomFade height={insets.bottom} />
       <GlassView role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS_BY_ROUTE_NAME[route.name];

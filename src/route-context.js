@@ -1,0 +1,2 @@
+/** The route modules, collected by Metro. */
+export const routeContext = require.context('../app', true, /\.js$/);
