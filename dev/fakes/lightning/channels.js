@@ -33,6 +33,8 @@ export function createChannelRecord({ funding = createSpendableScript(), ...fiel
     peerNodeId: fields.peer.nodeId,
     state: 'open',
     reserveSat: DEFAULT_RESERVE_SAT,
+    commitmentFeeSat: 0,
+    requiredConfirmationCount: 1,
     isOutbound: true,
     hasAnchors: true,
     fundingTxid,

@@ -27,7 +27,7 @@ export function ApprovePeerScreen() {
     >
       <Heading
         title="Approve a peer"
-        message={`While Holdfast is open, it can then open a private channel of ${formatNumber(MIN_CHANNEL_SAT)} to ${formatSats(MAX_TOTAL_CAPACITY_SAT)} to you.`}
+        message={`This peer can then open a private channel of ${formatNumber(MIN_CHANNEL_SAT)} to ${formatSats(MAX_TOTAL_CAPACITY_SAT)} to you. Keep Holdfast open while it does.`}
       />
       <NodeUriField form={form} />
       <ErrorNotice error={approval.error} />

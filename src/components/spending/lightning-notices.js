@@ -70,7 +70,7 @@ export function BackupFileNotice() {
       icon={FileUp}
       color="lightning"
       title="Save a new backup file"
-      message="It's needed to recover your new channel"
+      message="It covers your new channel"
       onPress={() => router.navigate('/settings/backup')}
     />
   );

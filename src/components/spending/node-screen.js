@@ -89,7 +89,7 @@ function ApprovedPeers() {
               />
             }
             title={getPeerName(peer.nodeId)}
-            subtitle={peer.isConnected ? 'Connected · can open a channel' : 'Not connected'}
+            subtitle={peer.isConnected ? 'Connected' : 'Not connected'}
             trailing={
               <Chip
                 label="Remove"

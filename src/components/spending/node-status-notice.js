@@ -15,14 +15,7 @@ export function NodeStatusNotice() {
   const status = useSpending((state) => state.status);
   const unavailableError = useSpending((state) => state.unavailableError);
 
-  if (unavailableError) {
-    return (
-      <>
-        <ErrorNotice error={unavailableError} />
-        <RestartButton variant="secondary" />
-      </>
-    );
-  }
+  if (unavailableError) return <ErrorNotice error={unavailableError} />;
   if (isOffline) {
     return <Notice icon={WifiOff} title="Offline" message="Spending needs a connection." />;
   }
@@ -32,16 +25,9 @@ export function NodeStatusNotice() {
   return null;
 }
 
-export function RestartButton({ variant }) {
+export function RestartButton() {
   const restart = useAction(useRuntime().lightning.restartNode);
-  return (
-    <GlassButton
-      label="Try again"
-      variant={variant}
-      isBusy={restart.isPending}
-      onPress={() => restart.run()}
-    />
-  );
+  return <GlassButton label="Try again" isBusy={restart.isPending} onPress={() => restart.run()} />;
 }
 
 export function RoutingNotice() {

@@ -9,6 +9,7 @@ import { useIsOffline } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { HEADER_BUTTON_SIZE } from '../common/header.js';
+import { IconBadge } from '../common/icon.js';
 import { ListRow } from '../common/list-row.js';
 import { Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
@@ -21,7 +22,7 @@ import { GlassIconButton } from '../glass/glass-icon-button.js';
 import { CapacityCard } from './capacity-card.js';
 import { ChannelRow } from './channel-row.js';
 import { BackupFileNotice, RecoveryNotice } from './lightning-notices.js';
-import { NodeStatusNotice, RoutingNotice } from './node-status-notice.js';
+import { NodeStatusNotice, RestartButton, RoutingNotice } from './node-status-notice.js';
 import { ReminderNotice, useCheckIntervalDays } from './reminder-notice.js';
 import { useSpending } from './use-spending.js';
 
@@ -30,6 +31,7 @@ export function SpendingScreen() {
   const { formatSats } = useFormat();
   const { status, balanceSat, canSendSat, inboundCapacitySat, breakdown, channels } = useSpending();
   const intervalDays = useCheckIntervalDays();
+  const isUnavailable = status === 'unavailable';
   const hasOpenChannel = channels.some(({ state }) => state === 'open');
   const reservedSat = Math.max(0, breakdown.openSat - canSendSat) + breakdown.feeReserveSat;
 
@@ -44,30 +46,34 @@ export function SpendingScreen() {
           onPress={() => router.navigate('/spending/node')}
         />
       }
-      footer={<SpendingActions hasOpenChannel={hasOpenChannel} />}
+      footer={
+        isUnavailable ? <RestartButton /> : <SpendingActions hasOpenChannel={hasOpenChannel} />
+      }
     >
       <AmountDisplay label="Spending" amountSat={balanceSat} />
       <NodeStatusNotice />
-      {hasOpenChannel && (
-        <CapacityCard canSendSat={canSendSat} inboundCapacitySat={inboundCapacitySat} />
+      {hasOpenChannel && !isUnavailable && (
+        <>
+          <CapacityCard canSendSat={canSendSat} inboundCapacitySat={inboundCapacitySat} />
+          <CapacityNotice />
+        </>
       )}
-      <CapacityNotice />
       <RecoveryNotice />
       <BackupFileNotice />
       <ReminderNotice />
-      <RoutingNotice />
+      {hasOpenChannel && <RoutingNotice />}
       <ChannelList channels={channels} status={status} />
       <Section hasDividers>
         {reservedSat > 0 && (
           <ListRow
-            icon={Lock}
+            leading={<IconBadge icon={Lock} />}
             title="Reserves"
             subtitle={`${formatSats(reservedSat)} that you can't send`}
             onPress={() => router.navigate('/spending/reserves')}
           />
         )}
         <ListRow
-          icon={LifeBuoy}
+          leading={<IconBadge icon={LifeBuoy} />}
           title="Recover channels"
           subtitle="From a lost or wiped phone"
           onPress={() => router.navigate('/recovery')}
@@ -87,7 +93,6 @@ function CapacityNotice() {
   const { formatSats } = useFormat();
   const { canSendSat, inboundCapacitySat, breakdown, channels } = useSpending();
   const openChannels = channels.filter(({ state }) => state === 'open');
-  if (openChannels.length === 0) return null;
 
   if (canSendSat === 0 && breakdown.openSat > 0) {
     const reserveSat = openChannels.reduce((sum, channel) => sum + channel.reserveSat, 0);
@@ -112,6 +117,7 @@ function CapacityNotice() {
 function ChannelList({ channels, status }) {
   const router = useRouter();
   if (channels.length === 0 && status === 'starting') return <SkeletonRows rowCount={1} />;
+  if (channels.length === 0 && status === 'unavailable') return null;
   if (channels.length === 0) {
     return (
       <EmptyState
@@ -139,20 +145,19 @@ function ChannelList({ channels, status }) {
 function SpendingActions({ hasOpenChannel }) {
   const router = useRouter();
   const isOffline = useIsOffline();
-  const isUnavailable = useSpending(({ status }) => status === 'unavailable');
   return (
     <>
       <GlassButton
         label="Transfer to spending"
         icon={ArrowRight}
-        isDisabled={isOffline || isUnavailable}
+        isDisabled={isOffline}
         onPress={() => router.navigate('/transfer')}
       />
       {hasOpenChannel && (
         <GlassButton
           label="Move to savings"
           variant="secondary"
-          isDisabled={isOffline || isUnavailable}
+          isDisabled={isOffline}
           onPress={() => router.navigate('/move-to-savings')}
         />
       )}

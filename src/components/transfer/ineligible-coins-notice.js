@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { Notice } from '../common/notice.js';
+import { GlassButton } from '../glass/glass-button.js';
+import { useOpenPayment } from '../send/use-open-payment.js';
 
 /** Explains the part of Savings that cannot fund a channel. */
 export function IneligibleCoinsNotice({ limits: { legacySat, unconfirmedSat } }) {
@@ -23,6 +26,17 @@ export function IneligibleCoinsNotice({ limits: { legacySat, unconfirmedSat } })
       )}
     </View>
   );
+}
+
+/** Opens Send with the wallet's own SegWit address, the way to make Legacy coins transferable. */
+export function SendToSegwitButton() {
+  const { hotWallet } = useRuntime();
+  const openPayment = useOpenPayment();
+  async function openSend() {
+    const { address } = await hotWallet.getReceiveAddress({ addressType: 'p2wpkh' });
+    openPayment({ text: address, source: 'paste' });
+  }
+  return <GlassButton label="Send to your SegWit address" onPress={openSend} />;
 }
 
 const styles = StyleSheet.create({

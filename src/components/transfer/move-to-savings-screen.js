@@ -15,6 +15,8 @@ import { Section } from '../common/section.js';
 import { EmptyState, StatusView } from '../common/status-view.js';
 import { Text } from '../common/text.js';
 import { GlassButton } from '../glass/glass-button.js';
+import { GlassCard } from '../glass/glass-card.js';
+import { ChannelRow } from '../spending/channel-row.js';
 import { NodeStatusNotice } from '../spending/node-status-notice.js';
 import { usePeerNames, useSpending } from '../spending/use-spending.js';
 import { useChannelClose } from './use-channel-close.js';
@@ -77,20 +79,32 @@ export function MoveToSavingsScreen() {
         channels
           .filter(({ isPeerConnected }) => !isPeerConnected)
           .map((channel) => <OfflinePeerNotice key={channel.id} channel={channel} />)}
-      {channels.length > 1 && (
+      {connectedChannels.length > 1 && (
         <ChannelChoices
           channels={connectedChannels}
           selectedChannels={selectedChannels}
           onToggle={toggleChannel}
         />
       )}
-      <Section hasDividers>
-        <DetailRow label="Network fee" value={close.feeText} />
-        <DetailRow label="Confirms in" value="about an hour" />
-      </Section>
-      <Text variant="caption" color="muted">
-        A channel moves as a whole and then closes. The fee comes out of its balance.
-      </Text>
+      {connectedChannels.length === 1 && (
+        <Section title="Channel to close">
+          <ChannelRow channel={connectedChannels[0]} />
+        </Section>
+      )}
+      {connectedChannels.length > 0 && (
+        <>
+          <GlassCard hasRows>
+            <Section hasDividers>
+              <DetailRow label="To" value="Savings" color="onchain" />
+              <DetailRow label="Network fee" value={close.feeText} />
+              <DetailRow label="Confirms in" value="about an hour" />
+            </Section>
+          </GlassCard>
+          <Text variant="caption" color="muted" isCentered>
+            A channel moves as a whole and then closes. The fee comes out of its balance.
+          </Text>
+        </>
+      )}
     </Screen>
   );
 }
@@ -98,7 +112,6 @@ export function MoveToSavingsScreen() {
 function ChannelChoices({ channels, selectedChannels, onToggle }) {
   const { formatSats } = useFormat();
   const getPeerName = usePeerNames();
-  if (channels.length === 0) return null;
   return (
     <Section title="Channels to close" hasDividers>
       {channels.map((channel) => (

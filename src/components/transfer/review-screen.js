@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useState } from 'react';
 
@@ -9,11 +10,10 @@ import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { DetailRow } from '../common/detail-row.js';
-import { ErrorNotice } from '../common/notice.js';
+import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { Section } from '../common/section.js';
 import { StatusView } from '../common/status-view.js';
-import { Text } from '../common/text.js';
 import { FeePicker } from '../fees/fee-picker.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { useRequirePin } from '../security/use-require-pin.js';
@@ -96,8 +96,6 @@ function TransferCosts({ quote, peerName }) {
   const { formatSats } = useFormat();
   const { formatFiat } = useFiat();
   const { feeSat, feeReserveSat, totalSat, channelReserveSat, closeFeeSat } = quote;
-  const reserveText =
-    feeReserveSat > 0 ? 'The fee reserve is for closing in an emergency, and stays yours. ' : '';
   return (
     <>
       <Section hasDividers>
@@ -110,9 +108,12 @@ function TransferCosts({ quote, peerName }) {
         {feeReserveSat > 0 && <DetailRow label="Fee reserve" value={formatSats(feeReserveSat)} />}
         <DetailRow label="From Savings" value={formatSats(totalSat)} />
       </Section>
-      <Text variant="caption" color="muted">
-        {`${reserveText}About ${formatSats(channelReserveSat)} of the channel can't be sent until it closes, and closing costs about ${formatSats(closeFeeSat)} at today's fees. Open Holdfast at least every ${getCheckIntervalDays()} days.`}
-      </Text>
+      <Notice
+        accessible
+        icon={CalendarClock}
+        title={`Closing later costs about ${formatSats(closeFeeSat)}`}
+        message={`Until then about ${formatSats(channelReserveSat + feeReserveSat)} stay yours as reserves, but can't be sent. Open Holdfast at least every ${getCheckIntervalDays()} days.`}
+      />
     </>
   );
 }

@@ -20,7 +20,7 @@ import { Text } from '../common/text.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { RestartButton } from '../spending/node-status-notice.js';
 import { usePeerNames, useSpending } from '../spending/use-spending.js';
-import { IneligibleCoinsNotice } from './ineligible-coins-notice.js';
+import { IneligibleCoinsNotice, SendToSegwitButton } from './ineligible-coins-notice.js';
 import { TransferIntro } from './transfer-intro.js';
 import { useTransferDraft } from './transfer-layout.js';
 
@@ -85,7 +85,12 @@ function useObstacle() {
     const notice = <IneligibleCoinsNotice limits={limits} />;
     return {
       content: describe(PiggyBank, 'Not enough in Savings', message, notice),
-      action: <GlassButton label="Receive bitcoin" onPress={() => router.replace('/receive')} />,
+      action:
+        limits.legacySat > 0 ? (
+          <SendToSegwitButton />
+        ) : (
+          <GlassButton label="Receive bitcoin" onPress={() => router.replace('/receive')} />
+        ),
     };
   }
   return null;

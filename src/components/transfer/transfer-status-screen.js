@@ -12,7 +12,7 @@ const STATUSES = {
     icon: Clock,
     color: 'onchain',
     title: 'On its way',
-    message: 'You can spend it once the transfer confirms. Holdfast need not stay open.',
+    message: 'You can spend it once the transfer confirms. Holdfast can be closed meanwhile.',
   },
   open: {
     icon: Check,

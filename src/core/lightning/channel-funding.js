@@ -1,4 +1,4 @@
-import { hasErrorCode, WalletError } from '../errors.js';
+import { WalletError } from '../errors.js';
 import { createSerialQueue } from '../scheduling.js';
 import { encodeRecoveryTag } from './recovery/recovery-tag.js';
 
@@ -64,7 +64,8 @@ export function createChannelFunding({ hotWallet, signer, node, recoveryTagKey, 
       });
     } catch (error) {
       const signed = await signing.catch(() => null);
-      if (signed === null || !hasErrorCode(error, 'ENGINE_INTERRUPTED')) throw error;
+      if (signed === null) throw error;
+      // The node can fail after it has released the transaction.
       await waitUntilReady().catch(() => {
         throw new WalletError('TRANSFER_OUTCOME_UNKNOWN', `funding ${signed.txid} is reserved`);
       });

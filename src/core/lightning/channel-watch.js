@@ -8,18 +8,15 @@ import { readSummary } from './summary.js';
 export async function checkChannelsOnchain({ database, chainClient }) {
   const { channels } = await readSummary(database);
   const closedChannels = [];
-  for (const channel of channels.filter(isExposedToPeer)) {
+  for (const channel of channels.filter(({ state }) => state !== 'closed')) {
     const spend = await chainClient.getOutputSpend({
       txid: channel.fundingTxid,
       vout: channel.fundingVout,
       script: channel.fundingScript,
     });
-    if (spend) closedChannels.push({ channelId: channel.id, closingTxid: spend.txid });
+    if (spend && spend.txid !== channel.closingTxid) {
+      closedChannels.push({ channelId: channel.id, closingTxid: spend.txid });
+    }
   }
   return closedChannels;
-}
-
-/** Whether the peer can still publish a commitment transaction that the node has not seen. */
-export function isExposedToPeer({ state, fundingTxid, closingTxid }) {
-  return state !== 'closed' && fundingTxid !== null && closingTxid === null;
 }

@@ -1,4 +1,3 @@
-import { isExposedToPeer } from './channel-watch.js';
 import { createCoalescedTask } from './coalesced-task.js';
 import { DISPUTE_DELAY_BLOCKS } from './limits.js';
 
@@ -34,9 +33,13 @@ export function getCheckIntervalDays(disputeDelayBlocks = DISPUTE_DELAY_BLOCKS) 
   return Math.floor(disputeDelayBlocks / 2 / BLOCKS_PER_DAY);
 }
 
-/** The shortest dispute delay among `channels`, or null when none needs watching. */
+/**
+ * The shortest dispute delay among `channels`, or null when none needs watching. A closing channel
+ * still does: until its close is final, a revoked commitment can confirm in its place.
+ */
 export function getShortestDisputeDelayBlocks(channels) {
-  return getMinimum(channels.filter(isExposedToPeer).map((channel) => channel.disputeDelayBlocks));
+  const watchedChannels = channels.filter(({ state }) => state !== 'closed');
+  return getMinimum(watchedChannels.map((channel) => channel.disputeDelayBlocks));
 }
 
 /** The reminders that are due if the node, synced to `blockHeight`, does not run after `nowMs`. */

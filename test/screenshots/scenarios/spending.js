@@ -104,6 +104,22 @@ export async function channels(phone) {
   await phone.capture('move-peer-offline');
 }
 
+export async function startingAndOffline(phone) {
+  await phone.setUpWallet({ channel: { capacitySat: 500_000, localSat: 184_650 } });
+  await phone.press(/^Spending/);
+  await phone.run(({ sandbox }) =>
+    sandbox.fakeLightning.setRouting({ status: 'syncing', progress: 0.4 }),
+  );
+  await phone.capture('learning-routes');
+  await phone.run(({ sandbox }) => sandbox.fakeLightning.setStatus('starting'));
+  await phone.capture('starting');
+  await phone.run(async ({ sandbox, runtime }) => {
+    sandbox.setOffline(true);
+    await runtime.chain.refresh();
+  });
+  await phone.capture('offline');
+}
+
 export async function node(phone) {
   await phone.setUpWallet();
   await phone.navigate('/spending/node');
@@ -112,7 +128,7 @@ export async function node(phone) {
   await phone.capture('approve-peer');
   await phone.fill('Node address', PEER_URI);
   await phone.press('Approve');
-  await phone.waitForText('can open a channel');
+  await phone.waitForText('Connected');
   await phone.capture('node-approved');
 }
 
@@ -133,10 +149,16 @@ export async function recovery(phone) {
   await phone.capture('recovery-home');
   await phone.navigate('/recovery');
   await phone.capture('recovery-consent');
+  await phone.run(({ sandbox }) => sandbox.fakeLightning.setPeerConnected(false));
   await phone.press('Close and recover');
   await phone.enterPin();
-  await phone.waitForText('Asked to close');
-  await phone.capture('recovery-requested');
+  await phone.waitForText('still trying');
+  await phone.capture('recovery-unreachable');
+  await phone.run(({ sandbox }) => sandbox.fakeLightning.setPeerConnected(true));
+  await phone.press('Check again');
+  await mineBlocks(phone, 0);
+  await phone.waitForText('waiting to confirm');
+  await phone.capture('recovery-closing');
   await mineBlocks(phone, 1);
   await mineBlocks(phone, 1);
   await phone.waitForText('Back in Savings');

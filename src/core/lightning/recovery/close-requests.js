@@ -35,7 +35,6 @@ export function createCloseRequests({ services, node, update, getLostChannels, g
     if (lastAttemptAtMs !== null && clock.getMonotonicMs() - lastAttemptAtMs < RETRY_DELAY_MS) {
       return;
     }
-    lastAttemptAtMs = clock.getMonotonicMs();
 
     await update((recovery) => ({ ...recovery, peerContactAtMs: clock.now() }));
     for (const { id, peer } of channels) {
@@ -48,6 +47,7 @@ export function createCloseRequests({ services, node, update, getLostChannels, g
         updatePeers(recovery, (entry) => entry.nodeId === peer.nodeId, outcome),
       );
     }
+    lastAttemptAtMs = clock.getMonotonicMs();
   }
 
   return {

@@ -1,0 +1,67 @@
+import { createNodeLightningNode } from '../../dev/lightning/node-lightning.js';
+import { createRegtestPeer } from '../../dev/lightning/regtest-peer.js';
+import { createSandbox } from '../../dev/sandbox.js';
+import { waitUntil } from '../../dev/wait-until.js';
+import { startSpendingWallet } from './spending.js';
+
+export const SAVINGS_SAT = 500_000;
+
+/** The whole wallet with the real engine and SAVINGS_SAT, and a real peer on loopback. */
+export async function startRealWallet(context, peerOptions = {}) {
+  const sandbox = createSandbox({ createLightningNode: createNodeLightningNode });
+  const { regtestChain: chain, services } = sandbox;
+  const peer = await createRegtestPeer({ chain, clock: services.clock, ...peerOptions });
+  context.after(() => peer.stop());
+  services.lightningPeers = [];
+  const wallet = await startSpendingWallet(context, { sandbox, coinAmountsSat: [SAVINGS_SAT] });
+
+  async function waitUntilIdle() {
+    await waitUntil(() =>
+      peer.listChannels().every((channel) => channel.isUsable && !channel.htlcCount),
+    );
+    return waitUntil(() => {
+      const { channels } = wallet.getSpending();
+      const isIdle = (channel) => channel.isPeerConnected && channel.nextHtlcExpiryHeight === null;
+      return channels.every(isIdle) && channels.at(-1);
+    });
+  }
+
+  return {
+    wallet,
+    peer,
+    /** Resolves with a usable channel that the wallet funded. */
+    async openChannel(amountSat) {
+      await wallet.openChannel(amountSat, peer.address);
+      return waitUntilIdle();
+    },
+    /** Resolves with a usable channel that the peer funded. */
+    async acceptChannel({ amountSat, pushSat }) {
+      const { nodeId } = wallet.getSpending();
+      await wallet.lightning.approvePeer(peer.address);
+      await waitUntil(() => peer.isConnected(nodeId));
+      await peer.openChannel({ nodeId, amountSat, pushSat });
+      await wallet.mineBlocks(1);
+      return waitUntilIdle();
+    },
+    async payPeer(amountSat) {
+      const { invoice, paymentHash } = peer.createInvoice({ amountMsat: amountSat * 1000 });
+      await wallet.lightning.pay({ invoice });
+      await waitUntil(() => wallet.lightning.getActivity(paymentHash).status === 'confirmed');
+      await waitUntilIdle();
+    },
+    /** Resolves with the transaction that spends the funding output of `channel`. */
+    async waitForClose({ fundingTxid, fundingVout }) {
+      const { txid } = await waitUntil(() => chain.getOutputSpend(fundingTxid, fundingVout));
+      return chain.getTransaction(txid);
+    },
+    /** Mines block by block until Spending holds nothing and Savings has confirmed all of it. */
+    async mineUntilSpendingIsEmpty() {
+      await waitUntil(async () => {
+        await wallet.mineBlocks(1);
+        const { balanceSat, channels } = wallet.getSpending();
+        return balanceSat === 0 && channels.length === 0 && chain.getMempoolTxids().length === 0;
+      });
+      await wallet.runtime.refresh();
+    },
+  };
+}
