@@ -14,6 +14,7 @@ import { navigate, press, renderApp } from './support/render-app.js';
 
 // The first receive address of the BIP84 test vector.
 const REFERENCE_ADDRESS = 'bc1qcr8te4kr609gcawutmrza0j4xv80jy8z306fyu';
+const OWN_SERVER_URL = 'https://own.example/api';
 const BANNER_NAME = /^Back up your wallet/;
 
 async function openRestore(options) {
@@ -179,6 +180,31 @@ describe('restoring a wallet', () => {
     await press('Add a passphrase');
     fireEvent.changeText(screen.getByLabelText('Passphrase'), `${TEST_PASSPHRASE} `);
     expect(screen.getByText(/starts or ends with a space/)).toBeOnTheScreen();
+  });
+
+  test('pasted words leave the clipboard once the wallet is restored', async () => {
+    const { services } = await openRestore();
+    await services.clipboard.setText(TEST_MNEMONIC);
+    await press('Paste');
+    await press('Restore');
+    await screen.findByText('Set a PIN');
+    expect(await services.clipboard.getText()).toBe('');
+  });
+
+  test('a server chosen before the restore is the only one contacted', async () => {
+    const { services } = await openRestore();
+    const createChainClient = jest.spyOn(services, 'createChainClient');
+    await pasteWords(TEST_MNEMONIC);
+    await press('Use my own server');
+    fireEvent.changeText(await screen.findByLabelText('Server address'), OWN_SERVER_URL);
+    await press('Test server');
+    await press('Use this server');
+    await press('Restore');
+    await setNewPin();
+    await screen.findByText('No bitcoin found');
+
+    const serverUrls = createChainClient.mock.calls.map(([{ serverUrl }]) => serverUrl);
+    expect(new Set(serverUrls)).toEqual(new Set([OWN_SERVER_URL]));
   });
 
   test('leaving asks before it discards typed words', async () => {

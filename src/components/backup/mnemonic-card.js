@@ -1,5 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../providers/theme.js';
 import { Text } from '../common/text.js';
@@ -7,35 +7,34 @@ import { GlassButton } from '../glass/glass-button.js';
 import { GlassCard } from '../glass/glass-card.js';
 import { WordColumns } from '../onboarding/word-columns.js';
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 /** The 12 words. While `words` is null they are not drawn at all, and the bars hint at nothing. */
 export function MnemonicCard({ words, isRevealing, onReveal }) {
   const styles = useStyles();
-  const isHidden = words === null;
+  const rowStyle = [
+    styles.row,
+    useWindowDimensions().height < SHORT_WINDOW_HEIGHT && styles.shortRow,
+  ];
+
+  const renderBar = (index) => (
+    <View key={index} style={rowStyle}>
+      <View style={styles.bar} />
+    </View>
+  );
+  const renderWord = (index) => (
+    <View key={index} accessible aria-label={`Word ${index + 1}, ${words[index]}`} style={rowStyle}>
+      <Text variant="caption" color="muted" isTabular style={styles.number}>
+        {index + 1}
+      </Text>
+      <Text variant="header">{words[index]}</Text>
+    </View>
+  );
+
   return (
     <GlassCard style={styles.card}>
-      <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
-        <WordColumns
-          rowGap={0}
-          renderWord={(index) => (
-            <View
-              key={index}
-              accessible={!isHidden}
-              aria-label={isHidden ? undefined : `Word ${index + 1}, ${words[index]}`}
-              style={styles.word}
-            >
-              <Text variant="caption" color="muted" isTabular style={styles.number}>
-                {index + 1}
-              </Text>
-              {isHidden ? (
-                <View style={styles.bar} />
-              ) : (
-                <Text variant="header">{words[index]}</Text>
-              )}
-            </View>
-          )}
-        />
-      </View>
-      {isHidden && (
+      <WordColumns rowGap={0} renderWord={words === null ? renderBar : renderWord} />
+      {words === null && (
         <View style={styles.overlay}>
           <GlassButton
             icon={Eye}
@@ -51,11 +50,11 @@ export function MnemonicCard({ words, isRevealing, onReveal }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingHorizontal: 14, paddingVertical: 18 },
-  hidden: { opacity: 0.6 },
-  word: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 50 },
+  card: { paddingHorizontal: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 50 },
+  shortRow: { minHeight: 40 },
   number: { minWidth: 20, textAlign: 'center' },
-  bar: { flexBasis: '62%', height: 16, borderRadius: 8, backgroundColor: colors.border },
+  bar: { flex: 1, height: 18, marginHorizontal: 12, borderRadius: 9, backgroundColor: colors.fill },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   button: { minWidth: 220 },
 }));

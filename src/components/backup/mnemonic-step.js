@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HOT_WALLET_ID } from '../../core/constants.js';
 import { useApplication } from '../../providers/application.js';
@@ -35,17 +36,7 @@ export function MnemonicStep({ isCapturePossible, leading, onLeave, onContinue, 
   }
 
   return (
-    <Screen
-      leading={leading}
-      onLeave={onLeave}
-      footer={
-        <>
-          <ErrorNotice error={reveal.error} />
-          <GlassButton label="I wrote them down" isDisabled={!hasRevealed} onPress={onContinue} />
-          {onSkip && <GlassButton variant="plain" label="Skip for now" onPress={skipBackup} />}
-        </>
-      }
-    >
+    <Screen leading={leading} onLeave={onLeave}>
       <Heading
         title={'Write down these 12\u00a0words'}
         message="They are the only way back in if you lose this phone. Anyone who sees them can take your bitcoin."
@@ -67,6 +58,16 @@ export function MnemonicStep({ isCapturePossible, leading, onLeave, onContinue, 
         />
       )}
       <MnemonicCard words={words} isRevealing={reveal.isPending} onReveal={reveal.run} />
+      {/* These scroll with the words, so a small screen shows all twelve before the way on. */}
+      <View style={styles.actions}>
+        <ErrorNotice error={reveal.error} />
+        <GlassButton label="I wrote them down" isDisabled={!hasRevealed} onPress={onContinue} />
+        {onSkip && <GlassButton variant="plain" label="Skip for now" onPress={skipBackup} />}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', gap: 10 },
+});

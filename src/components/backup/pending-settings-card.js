@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
-import { DetailRow } from '../common/detail-row.js';
+import { ListRow } from '../common/list-row.js';
 import { ErrorNotice } from '../common/notice.js';
 import { Section } from '../common/section.js';
 import { Text } from '../common/text.js';
@@ -28,14 +28,14 @@ export function PendingSettingsCard({ pendingSettings }) {
         Also use these settings?
       </Text>
       <Text variant="caption" color="muted">
-        They come from your backup file and need your PIN.
+        From your backup file. They need your PIN.
       </Text>
       <Section hasDividers>
-        {quickPayEnabled && <DetailRow label="Quick pay" value="On" />}
+        {quickPayEnabled && <ListRow title="Quick pay" value="On" />}
         {quickPayDailyLimitSat !== undefined && (
-          <DetailRow label="Daily limit" value={formatSats(quickPayDailyLimitSat)} />
+          <ListRow title="Daily limit" value={formatSats(quickPayDailyLimitSat)} />
         )}
-        {serverUrl !== undefined && <DetailRow label="Server" value={serverUrl} />}
+        {serverUrl !== undefined && <ListRow title="Server" subtitle={serverUrl} />}
       </Section>
       <View style={styles.actions}>
         <ErrorNotice error={approval.error ?? refusal.error} />

@@ -12,8 +12,9 @@ import { GlassField } from '../glass/glass-field.js';
 import { WORD_INPUT_PROPS } from '../onboarding/secret-input-props.js';
 
 const MAX_ANSWER_LENGTH = 20;
+const ORDINALS = '1st 2nd 3rd 4th 5th 6th 7th 8th 9th 10th 11th 12th'.split(' ');
 
-/** Asks for three of the words. There is no peek: starting again brings three other words. */
+/** Asks for three of the words. There is no peek: starting again picks the three anew. */
 export function QuizStep({ leading, onLeave, onVerified, onRestart }) {
   const { security, services } = useApplication();
   const [wordIndices] = useState(pickQuizIndices);
@@ -53,6 +54,7 @@ export function QuizStep({ leading, onLeave, onVerified, onRestart }) {
             {...WORD_INPUT_PROPS}
             ref={field.ref}
             label={`Word ${wordIndex + 1}`}
+            placeholder={`The ${ORDINALS[wordIndex]} word`}
             value={field.value}
             errorText={fieldState.error?.message}
             maxLength={MAX_ANSWER_LENGTH}

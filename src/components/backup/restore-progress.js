@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../providers/application.js';
+import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
 import { Notice } from '../common/notice.js';
@@ -19,7 +19,7 @@ export function RestoreProgress() {
   const record = useHotWalletRecord();
   const scan = useStore(hotWallet.store, (state) => state.scan);
   const isEmpty = useStore(hotWallet.store, (state) => state.activities.length === 0);
-  const isOffline = useStore(useRuntime().chain.store, (state) => state.status === 'offline');
+  const isOffline = useIsOffline();
   const retry = useAction(refresh);
 
   if (record?.origin !== 'restored') return null;
@@ -45,7 +45,7 @@ export function RestoreProgress() {
         icon={CircleAlert}
         color="destructive"
         title="The restore is not finished"
-        message="The server didn’t answer, so this may not be your whole balance. Tap to try again."
+        message="Not every address was checked, so there may be more. Tap to try again."
         onPress={retry.run}
       />
     );
@@ -55,7 +55,7 @@ export function RestoreProgress() {
       icon={Search}
       color="onchain"
       title="Looking for your bitcoin"
-      message={`${formatNumber(scan.checkedAddressCount)} addresses checked. It shows as it is found.`}
+      message={`${formatNumber(scan.checkedAddressCount)} addresses checked so far`}
     >
       <View style={styles.progress}>
         <ProgressBar label="Restore progress" fraction={scan.progress} color="onchain" />

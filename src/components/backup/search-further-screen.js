@@ -14,6 +14,7 @@ import { Section } from '../common/section.js';
 import { StatusView } from '../common/status-view.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { GlassCard } from '../glass/glass-card.js';
+import { useHotWalletRecord } from './use-hot-wallet-record.js';
 
 const START_LABELS = {
   idle: 'Start search',
@@ -29,6 +30,7 @@ export function SearchFurtherScreen() {
   const search = useStore(hotWallet.store, (state) => state.search);
   const balanceSat = useStore(hotWallet.store, (state) => state.balanceSat);
   const isEmpty = useStore(hotWallet.store, (state) => state.activities.length === 0);
+  const isRestored = useHotWalletRecord()?.origin === 'restored';
   const { status } = search;
 
   return (
@@ -72,7 +74,7 @@ export function SearchFurtherScreen() {
           </Section>
         </GlassCard>
       )}
-      {isEmpty && status !== 'searching' && (
+      {isRestored && isEmpty && status !== 'searching' && (
         <Notice
           icon={KeyRound}
           title="Check the passphrase"

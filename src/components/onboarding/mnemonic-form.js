@@ -29,9 +29,11 @@ export function MnemonicForm({ title, message, submitLabel, hasPassphrase, onSub
   useScreenPrivacy();
   const { clipboard } = useServices();
   const [passphrase, setPassphrase] = useState(hasPassphrase ? '' : null);
-  const submission = useAction(async (words) => {
+  const submission = useAction(async ({ words, hasPastedWords }) => {
     Keyboard.dismiss();
     await onSubmit({ mnemonic: parseFields(words), passphrase });
+    // Other apps can read the clipboard.
+    if (hasPastedWords) await clipboard.setText('');
   });
   const fields = useWordFields({ onEdit: submission.clearError });
   const paste = useAction(async () => {
@@ -41,7 +43,8 @@ export function MnemonicForm({ title, message, submitLabel, hasPassphrase, onSub
   const hasWords = fields.words.some((word) => word !== '');
   const discardGuard = useDiscardGuard(hasWords && !submission.isPending);
   const error = fields.error ?? submission.error ?? paste.error;
-  const showsNearMatches = !fields.isTyping && fields.nearMatches.words.length > 0;
+  const hasCompletions = fields.completions.words.length > 0;
+  const showsNearMatches = !hasCompletions && fields.nearMatches.words.length > 0;
 
   function changePassphrase(text) {
     submission.clearError();
@@ -53,13 +56,14 @@ export function MnemonicForm({ title, message, submitLabel, hasPassphrase, onSub
     <>
       {error && <FormError error={error} hasSuggestions={showsNearMatches} />}
       {showsNearMatches && <WordSuggestions {...fields.nearMatches} />}
-      {fields.isTyping && <WordSuggestions {...fields.completions} />}
-      {(!fields.isTyping || !fields.words.includes('')) && (
+      {hasCompletions ? (
+        <WordSuggestions {...fields.completions} />
+      ) : (
         <GlassButton
           label={submitLabel}
           isDisabled={!hasWords || fields.error !== null}
           isBusy={submission.isPending}
-          onPress={() => submission.run(fields.words)}
+          onPress={() => submission.run(fields)}
         />
       )}
     </>
@@ -94,6 +98,7 @@ export function MnemonicForm({ title, message, submitLabel, hasPassphrase, onSub
           <PassphraseField
             autoFocus={!hasPassphrase}
             value={passphrase}
+            onFocus={fields.leaveFields}
             onChangeText={changePassphrase}
           />
         )}
@@ -116,5 +121,5 @@ function DiscardQuestion({ discard, keep }) {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: 6 },
+  options: { marginTop: -6 },
 });

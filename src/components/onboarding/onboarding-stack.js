@@ -17,6 +17,7 @@ const STEPS_BY_ROUTE = {
   'set-pin': ['backup', 'pin'],
   'offer-biometrics': ['biometrics'],
   welcome: ['welcome', 'backup', null],
+  'choose-server': ['welcome', 'backup'],
   restore: ['welcome', 'backup', 'mnemonicRequired'],
 };
 

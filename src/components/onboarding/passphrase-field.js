@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../lib/metrics.js';
 import { Icon } from '../common/icon.js';
@@ -18,7 +18,7 @@ const TYPOGRAPHIC_PUNCTUATION = /[\u2018\u2019\u201c\u201d\u201e\u2013\u2014]/;
 export function PassphraseField({ value, ...fieldProps }) {
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <>
+    <View style={styles.group}>
       <GlassField
         {...SECRET_INPUT_PROPS}
         label="Passphrase"
@@ -53,11 +53,12 @@ export function PassphraseField({ value, ...fieldProps }) {
           message="Your passphrase has a curly quote or a long dash. They differ from the plain ones."
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  group: { gap: 10, paddingVertical: 6 },
   toggle: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

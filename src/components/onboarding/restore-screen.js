@@ -5,11 +5,15 @@ import { HOT_WALLET_ID } from '../../core/constants.js';
 import { useApplication } from '../../providers/application.js';
 import { BackupFileOption } from './backup-file-option.js';
 import { MnemonicForm } from './mnemonic-form.js';
+import { ServerOption } from './server-option.js';
 
 /** A restore changes `onboardingStep`, and the layout then moves on to Set PIN. */
 export function RestoreScreen() {
   const application = useApplication();
   const [backupFile, setBackupFile] = useState(null);
+  // A wallet that only lost its keys keeps its server, which takes the PIN to change.
+  const hasStoredSettings =
+    application.security.store.getState().onboardingStep === 'mnemonicRequired';
 
   function restoreWallet(secret) {
     if (backupFile === null) return application.security.restoreWallet(secret);
@@ -18,12 +22,13 @@ export function RestoreScreen() {
 
   return (
     <MnemonicForm
-      title="Enter your 12 words"
+      title={'Enter your 12\u00a0words'}
       submitLabel="Restore"
       hasPassphrase={application.registry.getWallet(HOT_WALLET_ID)?.hasPassphrase}
       onSubmit={restoreWallet}
     >
       <BackupFileOption file={backupFile} onChange={setBackupFile} />
+      {!hasStoredSettings && <ServerOption />}
     </MnemonicForm>
   );
 }

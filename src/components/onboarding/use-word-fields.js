@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '../../core/errors.js';
@@ -18,11 +18,27 @@ export function useWordFields({ onEdit }) {
   const [words, setWords] = useState(EMPTY_WORDS);
   const [focusedIndex, setFocusedIndex] = useState(null);
   const [inputError, setInputError] = useState(null);
+  const [hasPastedWords, setHasPastedWords] = useState(false);
   const inputsRef = useRef([]);
 
+  // Typing ends with the keyboard and not with a blur, which a press on a suggestion can cause.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setFocusedIndex(null));
+    return () => subscription.remove();
+  }, []);
+
+  function stopTyping() {
+    Keyboard.dismiss();
+    setFocusedIndex(null);
+  }
+
   function focusField(index) {
-    if (index < words.length) inputsRef.current[index]?.focus();
-    else Keyboard.dismiss();
+    if (index === words.length) {
+      stopTyping();
+      return;
+    }
+    setFocusedIndex(index);
+    inputsRef.current[index]?.focus();
   }
 
   /** Returns the result of `applyFieldText`, or null when the text was refused. */
@@ -32,6 +48,7 @@ export function useWordFields({ onEdit }) {
       const result = applyFieldText(baseWords, index, text);
       setWords(result.words);
       setInputError(null);
+      if (result.wordCount > 1) setHasPastedWords(true);
       return result;
     } catch (error) {
       setInputError(error);
@@ -41,8 +58,13 @@ export function useWordFields({ onEdit }) {
 
   function changeField(index, text) {
     const result = enterText(words, index, text);
-    if (result === null) Keyboard.dismiss();
-    else if (result.nextIndex !== index) focusField(result.nextIndex);
+    if (result === null) stopTyping();
+    else focusField(result.nextIndex);
+  }
+
+  function pasteText(text) {
+    enterText(EMPTY_WORDS, 0, text);
+    stopTyping();
   }
 
   function selectWord(index, word) {
@@ -55,6 +77,11 @@ export function useWordFields({ onEdit }) {
     ? error.details.wordIndex
     : null;
   const unknownIndices = findUnknownIndices(words, focusedIndex);
+  const unknownWord = unknownIndex === null ? '' : words[unknownIndex];
+  const nearMatches = useMemo(
+    () => findNearMatches(unknownWord, MAX_NEAR_MATCH_COUNT),
+    [unknownWord],
+  );
 
   function getFieldProps(index) {
     return {
@@ -68,7 +95,6 @@ export function useWordFields({ onEdit }) {
       returnKeyType: index === words.length - 1 ? 'done' : 'next',
       onChangeText: (text) => changeField(index, text),
       onFocus: () => setFocusedIndex(index),
-      onBlur: () => setFocusedIndex((current) => (current === index ? null : current)),
       onSubmitEditing: () => focusField(index + 1),
     };
   }
@@ -76,9 +102,10 @@ export function useWordFields({ onEdit }) {
   return {
     words,
     error,
-    isTyping: focusedIndex !== null,
+    hasPastedWords,
+    leaveFields: () => setFocusedIndex(null),
     getFieldProps,
-    pasteText: (text) => enterText(EMPTY_WORDS, 0, text),
+    pasteText,
     /** Props of WordSuggestions for the word being typed. */
     completions: {
       words: focusedIndex === null ? [] : findSuggestions(words[focusedIndex]),
@@ -86,14 +113,14 @@ export function useWordFields({ onEdit }) {
     },
     /** Props of WordSuggestions for the first word that is not on the list. */
     nearMatches: {
-      words:
-        unknownIndex === null ? [] : findNearMatches(words[unknownIndex], MAX_NEAR_MATCH_COUNT),
+      words: nearMatches,
       onSelect: (word) => selectWord(unknownIndex, word),
     },
   };
 }
 
+/** A word that is typed out and starts no other word needs no suggestion. */
 function findSuggestions(text) {
   const completions = findCompletions(text, MAX_COMPLETION_COUNT);
-  return completions.length > 0 ? completions : findNearMatches(text, MAX_NEAR_MATCH_COUNT);
+  return completions.length === 1 && completions[0] === text ? [] : completions;
 }

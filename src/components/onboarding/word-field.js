@@ -21,7 +21,6 @@ export function WordField({ index, isFocused, isInvalid, ...inputProps }) {
         accessibilityHint={isInvalid ? 'Not on the word list' : undefined}
         cursorColor={colors.foreground}
         maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-        selectTextOnFocus
         submitBehavior="submit"
         style={[styles.input, isInvalid && styles.invalidInput]}
         {...inputProps}

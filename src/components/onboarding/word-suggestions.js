@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '../../lib/metrics.js';
+import { BUTTON_HEIGHT } from '../../lib/metrics.js';
 import { Chip } from '../common/chip.js';
 
 /** A row of words to pick from. Picking one leaves the keyboard open. */
@@ -21,6 +21,6 @@ export function WordSuggestions({ words, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, minHeight: MIN_TARGET_SIZE },
-  content: { gap: 8 },
+  row: { flexGrow: 0, minHeight: BUTTON_HEIGHT },
+  content: { alignItems: 'center', gap: 8 },
 });

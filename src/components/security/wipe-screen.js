@@ -53,7 +53,7 @@ export function WipeScreen() {
     >
       <Heading
         title="Wipe this wallet?"
-        message="This deletes your keys, history, notes, tags, settings and paired devices from this phone. Holdfast has no copy."
+        message="Your keys, history, notes, settings and paired devices are deleted for good."
       />
       {blockers.map(({ code, amountSat }) => (
         <ErrorNotice key={code} error={{ code, details: { amountSat } }} />
@@ -101,7 +101,7 @@ function WipePrecautions({ isBackedUp }) {
           icon={Zap}
           color="lightning"
           title="Move to savings first"
-          message="After a wipe, Spending comes back only if the other side of your channel cooperates"
+          message="Otherwise Spending comes back only if your channel’s peer cooperates"
           onPress={() => router.navigate('/move-to-savings')}
         />
       )}

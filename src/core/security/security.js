@@ -67,6 +67,8 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
   }
 
   function handleAppState(state) {
+    // Unsaved progress only makes the lockout longer after a restart.
+    if (state === 'background') pin.saveLockoutProgress().catch(() => {});
     if (state !== 'active') return;
     enqueueTask(async () => {
       if (store.getState().phase === 'loading') await loadState();

@@ -1,33 +1,34 @@
 // The rules of a form with one field per word.
-import { WalletError } from '../errors.js';
-import { joinMnemonicWords, MNEMONIC_WORD_COUNT, splitMnemonicText } from './mnemonic.js';
+import {
+  createUnknownWordError,
+  createWordCountError,
+  joinMnemonicWords,
+  MNEMONIC_WORD_COUNT,
+  splitMnemonicText,
+} from './mnemonic.js';
 import { findCompletions, isMnemonicWord } from './wordlist.js';
 
 export const EMPTY_WORDS = Object.freeze(Array(MNEMONIC_WORD_COUNT).fill(''));
 
 /**
  * Puts `text`, typed or pasted into field `index`, into `words`. Twelve words fill the whole form
- * from any field. Returns `{ words, nextIndex }`, where `nextIndex` is the field to focus and is
- * `words.length` after the last. Words that do not fit are refused, never dropped.
+ * from any field; words that do not fit are refused, never dropped. Returns the new `words`, the
+ * `wordCount` of `text`, and `nextIndex`: the field to focus, or `words.length` after the last.
  */
 export function applyFieldText(words, index, text) {
   const enteredWords = splitMnemonicText(text);
-  if (enteredWords.length === 0)
-    return { words: replaceWords(words, index, ['']), nextIndex: index };
+  const wordCount = enteredWords.length;
+  if (wordCount === 0)
+    return { words: replaceWords(words, index, ['']), nextIndex: index, wordCount };
 
-  const startIndex = enteredWords.length >= MNEMONIC_WORD_COUNT ? 0 : index;
-  const endIndex = startIndex + enteredWords.length;
-  if (endIndex > MNEMONIC_WORD_COUNT) {
-    throw new WalletError(
-      'MNEMONIC_WORD_COUNT_INVALID',
-      `wordCount ${endIndex} is not ${MNEMONIC_WORD_COUNT}`,
-      { wordCount: endIndex },
-    );
-  }
-  const isWordFinished = enteredWords.length > 1 || /\s$/.test(text);
+  const startIndex = wordCount >= MNEMONIC_WORD_COUNT ? 0 : index;
+  const endIndex = startIndex + wordCount;
+  if (endIndex > MNEMONIC_WORD_COUNT) throw createWordCountError(endIndex);
+  const isWordFinished = wordCount > 1 || /\s$/.test(text);
   return {
     words: replaceWords(words, startIndex, enteredWords),
     nextIndex: isWordFinished ? endIndex : index,
+    wordCount,
   };
 }
 
@@ -42,11 +43,7 @@ export function findUnknownIndices(words, focusedIndex) {
 /** The error to show while the form is being filled in, or null. Empty fields are no error yet. */
 export function findFieldError(words, focusedIndex) {
   const [wordIndex] = findUnknownIndices(words, focusedIndex);
-  if (wordIndex !== undefined) {
-    return new WalletError('MNEMONIC_WORD_UNKNOWN', `wordIndex ${wordIndex} is not in BIP39`, {
-      wordIndex,
-    });
-  }
+  if (wordIndex !== undefined) return createUnknownWordError(wordIndex);
   // "act" is a word, but so is "action".
   const mayContinue = focusedIndex !== null && findCompletions(words[focusedIndex], 2).length > 1;
   if (mayContinue || !words.every(isMnemonicWord)) return null;

@@ -7,13 +7,18 @@ import { applyFieldText, EMPTY_WORDS, findFieldError, parseFields } from './mnem
 const WORDS = TEST_MNEMONIC.split(' ');
 
 test('twelve words pasted into any field fill the form', () => {
-  assert.deepEqual(applyFieldText(EMPTY_WORDS, 7, TEST_MNEMONIC), { words: WORDS, nextIndex: 12 });
+  assert.deepEqual(applyFieldText(EMPTY_WORDS, 7, TEST_MNEMONIC), {
+    words: WORDS,
+    nextIndex: 12,
+    wordCount: 12,
+  });
 });
 
 test('a few words fill the fields from the one they were pasted into', () => {
   assert.deepEqual(applyFieldText(EMPTY_WORDS, 6, 'worth useful'), {
     words: EMPTY_WORDS.with(6, 'worth').with(7, 'useful'),
     nextIndex: 8,
+    wordCount: 2,
   });
 });
 
@@ -21,6 +26,7 @@ test('typing stays in its field', () => {
   assert.deepEqual(applyFieldText(EMPTY_WORDS, 0, 'Leg'), {
     words: EMPTY_WORDS.with(0, 'leg'),
     nextIndex: 0,
+    wordCount: 1,
   });
 });
 

@@ -32,24 +32,24 @@ export function parseMnemonic(text) {
 
 /** Checks lower-case `words` against the list, the count and the checksum, and joins them. */
 export function joinMnemonicWords(words) {
-  if (words.length !== MNEMONIC_WORD_COUNT) {
-    throw new WalletError(
-      'MNEMONIC_WORD_COUNT_INVALID',
-      `wordCount ${words.length} is not ${MNEMONIC_WORD_COUNT}`,
-      { wordCount: words.length },
-    );
-  }
+  if (words.length !== MNEMONIC_WORD_COUNT) throw createWordCountError(words.length);
   const wordIndex = words.findIndex((word) => !isMnemonicWord(word));
-  if (wordIndex !== -1) {
-    throw new WalletError('MNEMONIC_WORD_UNKNOWN', `wordIndex ${wordIndex} is not in BIP39`, {
-      wordIndex,
-    });
-  }
+  if (wordIndex !== -1) throw createUnknownWordError(wordIndex);
   const mnemonic = words.join(' ');
   if (!validateMnemonic(mnemonic, wordlist)) {
     throw new WalletError('MNEMONIC_CHECKSUM_INVALID', 'BIP39 checksum does not match');
   }
   return mnemonic;
+}
+
+export function createWordCountError(wordCount) {
+  const message = `wordCount ${wordCount} is not ${MNEMONIC_WORD_COUNT}`;
+  return new WalletError('MNEMONIC_WORD_COUNT_INVALID', message, { wordCount });
+}
+
+export function createUnknownWordError(wordIndex) {
+  const message = `wordIndex ${wordIndex} is not in the BIP39 list`;
+  return new WalletError('MNEMONIC_WORD_UNKNOWN', message, { wordIndex });
 }
 
 /** The words of `text` in lower case, without numbering or punctuation. Nothing is validated. */

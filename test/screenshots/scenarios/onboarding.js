@@ -32,6 +32,7 @@ export async function restore(phone) {
   await phone.capture('restore-empty');
   await phone.fill('Word 1', 'le');
   await phone.capture('restore-suggestions');
+  await phone.press('leaf');
   await phone.fill('Word 1', TEST_MNEMONIC.replace('sausage', 'sausege'));
   await phone.waitForText('Invalid seed phrase');
   await phone.capture('restore-unknown-word');
@@ -53,6 +54,8 @@ export async function restore(phone) {
 export async function storedWallet(phone) {
   await phone.setUpWallet();
   await phone.run(async ({ application, services }) => {
+    application.security.lock();
+    await application.stop();
     await services.database.clear();
     await application.registry.load();
     await application.security.reload();

@@ -1,0 +1,1 @@
+export { ChooseServerScreen as default } from '../../src/components/onboarding/choose-server-screen.js';
