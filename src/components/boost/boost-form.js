@@ -1,12 +1,9 @@
-import Rocket from 'lucide-react-native/icons/rocket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../providers/format.js';
 import { DetailRow } from '../common/detail-row.js';
 import { Heading } from '../common/heading.js';
-import { IconBadge } from '../common/icon.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { Section } from '../common/section.js';
@@ -52,6 +49,16 @@ export function BoostForm({ wallet, activityId, limits, confirmation }) {
   const footer = (
     <>
       <OfflineNotice />
+      {evictedCount > 0 && (
+        <Notice
+          accessible
+          role="alert"
+          icon={TriangleAlert}
+          color="destructive"
+          title={`This cancels ${formatCount(evictedCount, 'later payment')}`}
+          message="What was paid from this payment’s change has to be sent again."
+        />
+      )}
       <ErrorNotice error={planResult.error ?? confirmation.error} />
       <ConfirmPlanButton
         walletId={wallet.id}
@@ -64,30 +71,17 @@ export function BoostForm({ wallet, activityId, limits, confirmation }) {
 
   return (
     <Screen title="Boost" leading="close" footer={footer}>
-      <View style={styles.introduction}>
-        <IconBadge icon={Rocket} color="onchain" size={64} />
-        <Heading title="Confirm sooner" message={METHOD_MESSAGES[limits.method]} isCentered />
-      </View>
+      <Heading title="Confirm sooner" message={METHOD_MESSAGES[limits.method]} />
       <FeePicker feeChoice={feeChoice} getFeeSat={getFeeSat} />
       {reductionSat > 0 && (
         <GlassCard hasRows>
           <ToggleRow
-            title="Take the fee from the payment"
-            subtitle={`No other coin can pay it. The recipient gets ${formatSats(reductionSat)} less.`}
+            title="Take it from the payment"
+            subtitle={`No other coin can pay the fee. The recipient gets ${formatSats(reductionSat)} less.`}
             isOn={hasConsent}
             onChange={(isOn) => setAcceptedReductionSat(isOn ? reductionSat : 0)}
           />
         </GlassCard>
-      )}
-      {evictedCount > 0 && (
-        <Notice
-          accessible
-          role="alert"
-          icon={TriangleAlert}
-          color="destructive"
-          title={`This cancels ${formatCount(evictedCount, 'later payment')}`}
-          message="It spends this payment’s change. You would have to send it again."
-        />
       )}
       <BoostSummary limits={limits} plan={shownPlan} />
     </Screen>
@@ -115,5 +109,3 @@ function BoostSummary({ limits, plan }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: 12 } });

@@ -22,7 +22,13 @@ export function BoostScreen() {
   const { value: limits, error, reload } = useAsyncResult(loadLimits);
 
   if (confirmation.attempt) {
-    return <AttemptScreen attempt={confirmation.attempt} onClose={closeScreen} />;
+    return (
+      <AttemptScreen
+        attempt={confirmation.attempt}
+        onClose={closeScreen}
+        onChangeFee={confirmation.discardAttempt}
+      />
+    );
   }
   if (limits) return <BoostForm {...{ wallet, activityId, limits, confirmation }} />;
 

@@ -7,7 +7,7 @@ import { hasErrorCode } from '../../core/errors.js';
 import { MIN_FEE_RATE_SAT_VB } from '../../core/onchain/fees.js';
 import { useOnchainWallet, useRuntime } from '../../providers/application.js';
 import { useErrorText, useFormat } from '../../providers/format.js';
-import { ChoiceRow } from '../common/choice-row.js';
+import { Chip } from '../common/chip.js';
 import { DetailRow } from '../common/detail-row.js';
 import { Screen } from '../common/screen.js';
 import { Section } from '../common/section.js';
@@ -108,16 +108,22 @@ export function CoinControlScreen() {
 
 function StrategyPicker({ strategy, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Strategy">
-      {AUTOPILOT_OPTIONS.map(({ value, title, description }) => (
-        <ChoiceRow
-          key={value}
-          title={title}
-          subtitle={description}
-          isSelected={value === strategy}
-          onPress={() => onChange(value)}
-        />
-      ))}
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Strategy" style={styles.strategies}>
+        {AUTOPILOT_OPTIONS.map(({ value, title }) => (
+          <Chip
+            key={value}
+            role="radio"
+            aria-checked={value === strategy}
+            label={title}
+            isSelected={value === strategy}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="muted" aria-live="polite">
+        {AUTOPILOT_OPTIONS.find(({ value }) => value === strategy).description}
+      </Text>
     </View>
   );
 }
@@ -147,6 +153,8 @@ function RunningTotal({ plan, error, selection, isAutopilotOn, amountSat }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 6 },
+  picker: { gap: 6, paddingTop: 10, paddingBottom: 14 },
+  strategies: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   error: { textAlign: 'right' },
   total: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
 });

@@ -45,21 +45,22 @@ export function CoinRow({ utxo, isSelected, onToggle, onOpen }) {
         ) : (
           <IconBadge icon={utxo.frozen ? Snowflake : Lock} color="muted" size={28} />
         )}
-        <View style={styles.texts}>
-          <Text variant="row" color={color}>
-            {formatter.formatNumber(utxo.valueSat)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {status}
-          </Text>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="row" color={color}>
+              {formatter.formatNumber(utxo.valueSat)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {status}
+            </Text>
+          </View>
+          {tags.length > 0 && (
+            <Chip
+              label={tags.length > 1 ? `${tags[0]} +${tags.length - 1}` : tags[0]}
+              color={color}
+            />
+          )}
         </View>
-        {tags.length > 0 && (
-          <Chip
-            label={tags.length > 1 ? `${tags[0]} +${tags.length - 1}` : tags[0]}
-            color={color}
-            style={styles.tag}
-          />
-        )}
       </PressTarget>
       <PressTarget
         aria-label={`Tag or freeze ${amount}`}
@@ -82,8 +83,15 @@ const styles = StyleSheet.create({
     minHeight: ROW_HEIGHT,
     paddingVertical: 8,
   },
-  texts: { flex: 1, gap: 1 },
-  tag: { maxWidth: '36%' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  texts: { maxWidth: '100%', gap: 1 },
   more: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

@@ -9,7 +9,7 @@ import { GlassField } from '../glass/glass-field.js';
 import { GlassView } from '../glass/glass-view.js';
 
 // Below this page width per unit of text scale, four tiles do not fit side by side.
-const MIN_SINGLE_ROW_WIDTH = 345;
+const MIN_SINGLE_ROW_WIDTH = 310;
 
 /** Slow, Normal, Fast and Custom for a `useFeeChoice`. `getFeeSat(rate)` adds each tier's cost. */
 export function FeePicker({ feeChoice, getFeeSat }) {
@@ -93,11 +93,17 @@ function getTileTint({ isSelected, isDisabled }) {
   return isDisabled ? 'fill' : undefined;
 }
 
-function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers } }) {
+function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers, selectTier } }) {
   const { formatNumber, formatFeeRate } = useFormat();
   const { value, onChange, onBlur } = useController({ control, name: 'customRate' }).field;
   const errorText = useErrorText(customRate.error);
   const slowRateSatVb = tiers[0].feeRateSatVb;
+
+  // Custom can be standing in for a missing estimate, which must not replace a typed rate later.
+  function changeText(text) {
+    selectTier('custom');
+    onChange(text);
+  }
 
   function getHint() {
     const range = `From ${formatNumber(minimumSatVb)} to ${formatFeeRate(MAX_FEE_RATE_SAT_VB)}.`;
@@ -113,10 +119,11 @@ function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers
       placeholder="Fee rate"
       inputMode="decimal"
       value={value}
-      onChangeText={onChange}
+      autoFocus={value === '' && slowRateSatVb !== null}
+      onChangeText={changeText}
       onBlur={onBlur}
       hint={getHint()}
-      errorText={errorText?.title}
+      errorText={errorText?.message}
       trailing={
         <Text variant="label" color="muted">
           sat/vB
@@ -128,10 +135,10 @@ function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers
 
 const styles = StyleSheet.create({
   picker: { gap: 12 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   target: { flexGrow: 1, flexBasis: 0 },
   wideTarget: { flexBasis: '40%' },
   tile: { flexGrow: 1, alignItems: 'center', gap: 1, paddingVertical: 11, borderRadius: 20 },
-  title: { fontSize: 16 },
+  title: { fontSize: 15 },
   line: { fontSize: 12, lineHeight: 17, letterSpacing: -0.2 },
 });

@@ -22,10 +22,13 @@ export function useFeeChoice({
   minimumSatVb = MIN_FEE_RATE_SAT_VB,
   defaultTierId = 'normal',
 } = {}) {
-  const { formatNumber } = useFormat();
+  const { decimalSeparator } = useFormat();
   const estimate = useStableFeeEstimate();
   const [chosenTierId, selectTier] = useState(defaultTierId);
-  const minimumText = formatNumber(Math.ceil(minimumSatVb * 10) / 10);
+  const minimumText = String(Math.ceil(minimumSatVb * 10) / 10).replace(
+    '.',
+    decimalSeparator === ',' ? ',' : '.',
+  );
   const { control } = useForm({
     defaultValues: { customRate: minimumSatVb > MIN_FEE_RATE_SAT_VB ? minimumText : '' },
   });

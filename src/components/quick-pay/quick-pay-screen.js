@@ -52,7 +52,7 @@ export function QuickPayScreen() {
       <GlassCard hasRows>
         <ToggleRow
           title="Quick pay"
-          subtitle="Small Lightning payments, no PIN"
+          subtitle="Small payments, no PIN"
           icon={Zap}
           isOn={usage.isEnabled}
           onChange={(isOn) => save.run({ quickPayEnabled: isOn }, 'Turn on quick pay')}
@@ -86,8 +86,9 @@ export function QuickPayScreen() {
         </View>
       </View>
       <Text color="muted">
-        You still review every payment. On-chain payments, Shop orders and anything above the limit
-        ask for your PIN. Anyone who holds your phone with Holdfast unlocked can use quick pay.
+        Lightning payments within the limit skip the PIN, never the review. On-chain payments and
+        Shop orders always ask for it. Anyone who holds your phone with Holdfast unlocked can use
+        quick pay.
       </Text>
     </Screen>
   );

@@ -33,7 +33,7 @@ export function Viewfinder({ isActive, ...scannerProps }) {
       </View>
       <View style={styles.hint}>
         <Text variant="caption" isCentered style={styles.hintText}>
-          Point at a bitcoin or Lightning QR code
+          Point at a payment’s QR code
         </Text>
       </View>
     </View>

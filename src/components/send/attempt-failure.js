@@ -17,9 +17,13 @@ import { useRequirePin } from '../security/use-require-pin.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 const ERROR_ICONS = { NO_ROUTE: RouteOff, INVOICE_EXPIRED: ClockAlert, PEER_OFFLINE: Unplug };
+const LOST_ANSWER_MESSAGE =
+  'The server didn’t answer. Holdfast keeps sending this same transaction, which can’t be paid twice. Don’t make a new payment.';
+const LATE_REFUSAL_MESSAGE =
+  'The retry failed, but the first attempt may have reached the network. Check your activity before you pay again.';
 
 /** Says what went wrong and whether money moved, with Retry where a retry is safe and can work. */
-export function AttemptFailure({ attempt, state: { status, error }, onClose }) {
+export function AttemptFailure({ attempt, state: { status, error }, onClose, onChangeFee }) {
   const router = useRouter();
   const { formatSats } = useFormat();
   const requirePin = useRequirePin();
@@ -48,6 +52,9 @@ export function AttemptFailure({ attempt, state: { status, error }, onClose }) {
           onPress={() => router.navigate('/transfer')}
         />
       )}
+      {status === 'failed' && error.details?.reason === 'feeTooLow' && (
+        <GlassButton label="Change the fee" variant="secondary" onPress={onChangeFee} />
+      )}
       {canRetry && <GlassButton label="Retry" icon={RotateCw} onPress={() => retry.run()} />}
       <GlassButton label="Close" variant={canRetry ? 'plain' : 'primary'} onPress={onClose} />
     </>
@@ -60,7 +67,9 @@ export function AttemptFailure({ attempt, state: { status, error }, onClose }) {
           icon={Hourglass}
           color="onchain"
           title="It may have been sent"
-          message="The server’s answer got lost. Holdfast keeps sending this same transaction, so it can’t be paid twice. Don’t make a new payment."
+          message={
+            error.code === 'BROADCAST_UNCONFIRMED' ? LOST_ANSWER_MESSAGE : LATE_REFUSAL_MESSAGE
+          }
         />
       ) : (
         <StatusView

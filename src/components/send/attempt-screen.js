@@ -16,8 +16,21 @@ import { useQuickPayUsage } from '../quick-pay/use-quick-pay-usage.js';
 import { AttemptFailure } from './attempt-failure.js';
 import { DetailsButton } from './details-button.js';
 
+const PENDING_TEXT = {
+  broadcasting: { title: 'Sending', message: 'Handing your transaction to the network.' },
+  routing: {
+    title: 'Getting ready',
+    message:
+      'Holdfast is finding a way to the recipient. It pays as soon as it has one, even if you close this screen.',
+  },
+  inFlight: {
+    title: 'Payment pending',
+    message: 'You can close this screen. If the payment fails, the sats return to Spending.',
+  },
+};
+
 /** Follows a payment or a boost from Pending to Success or Error. */
-export function AttemptScreen({ attempt, onClose }) {
+export function AttemptScreen({ attempt, onClose, onChangeFee }) {
   const { haptics } = useServices();
   const state = useStore(attempt.store);
   const { status } = state;
@@ -29,46 +42,54 @@ export function AttemptScreen({ attempt, onClose }) {
 
   if (status === 'succeeded') return <AttemptSuccess {...{ attempt, state, onClose }} />;
   if (status === 'failed' || status === 'unconfirmed') {
-    return <AttemptFailure {...{ attempt, state, onClose }} />;
+    return <AttemptFailure {...{ attempt, state, onClose, onChangeFee }} />;
   }
   return <AttemptPending {...{ attempt, state, onClose }} />;
 }
 
 function AttemptPending({ attempt, state, onClose }) {
-  const { formatSats } = useFormat();
   const isNodeLoading = useStore(
     useRuntime().lightning.store,
     ({ status, routing }) => status !== 'ready' || ['loading', 'syncing'].includes(routing?.status),
   );
 
-  function getText() {
-    if (attempt.layer === 'onchain') {
-      return { title: 'Sending', message: 'Handing your transaction to the network.' };
-    }
-    if (state.status === 'sending' && isNodeLoading) {
-      return {
-        title: 'Getting ready',
-        message: 'Holdfast is finding a way to the recipient, and pays as soon as it has one.',
-      };
-    }
-    return {
-      title: state.status === 'pending' ? 'Payment pending' : 'Sending',
-      message: `Your ${formatSats(attempt.amountSat)} are on their way. If the payment fails, they return to Spending. You can close this screen.`,
-    };
+  function getStage() {
+    if (attempt.layer === 'onchain') return 'broadcasting';
+    return state.status === 'sending' && isNodeLoading ? 'routing' : 'inFlight';
   }
 
+  const { title, message } = PENDING_TEXT[getStage()];
   return (
     <Screen leading="none" footer={<GlassButton label="Close" variant="plain" onPress={onClose} />}>
-      <StatusView isBusy {...getText()} />
+      <StatusView isBusy>
+        <Summary title={title} amountSat={isBoost(attempt) ? null : attempt.amountSat} />
+        <Text color="muted" isCentered>
+          {message}
+        </Text>
+      </StatusView>
     </Screen>
   );
+}
+
+function Summary({ title, amountSat, caption }) {
+  return (
+    <View style={styles.summary}>
+      <Text variant="header" role="heading" isCentered>
+        {title}
+      </Text>
+      {amountSat !== null && <AmountDisplay amountSat={amountSat} caption={caption} />}
+    </View>
+  );
+}
+
+function isBoost({ plan }) {
+  return plan?.kind === 'replacement' || plan?.kind === 'cpfp';
 }
 
 function AttemptSuccess({ attempt, state, onClose }) {
   const { formatNumber, formatSats, formatFeeRate } = useFormat();
   const { remainingSat } = useQuickPayUsage();
   const { plan } = attempt;
-  const isBoost = plan?.kind === 'replacement' || plan?.kind === 'cpfp';
   const feeText = `fee ${formatSats(state.feeSat)}`;
 
   const footer = (
@@ -78,7 +99,7 @@ function AttemptSuccess({ attempt, state, onClose }) {
     </>
   );
 
-  if (isBoost) {
+  if (isBoost(attempt)) {
     const feeRate = formatFeeRate(plan.packageFeeRateSatVb ?? plan.feeRateSatVb);
     return (
       <Screen leading="none" footer={footer}>
@@ -86,7 +107,7 @@ function AttemptSuccess({ attempt, state, onClose }) {
           icon={Check}
           color="incoming"
           title="Boosted"
-          message={`The transaction now offers ${feeRate}, for ${formatSats(plan.additionalFeeSat)} more.`}
+          message={`It now offers ${feeRate}.\nExtra fee: ${formatSats(plan.additionalFeeSat)}.`}
         />
       </Screen>
     );
@@ -98,12 +119,7 @@ function AttemptSuccess({ attempt, state, onClose }) {
   return (
     <Screen leading="none" footer={footer}>
       <StatusView icon={Check} color="incoming">
-        <View style={styles.summary}>
-          <Text variant="header" role="heading" isCentered>
-            Sent
-          </Text>
-          <AmountDisplay amountSat={attempt.amountSat} caption={caption} />
-        </View>
+        <Summary title="Sent" amountSat={attempt.amountSat} caption={caption} />
         {state.isQuickPay && (
           <Chip label={`Quick pay · ${formatNumber(remainingSat)} left today`} />
         )}

@@ -1,6 +1,5 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { useRuntime, useServices } from '../../providers/application.js';
 import { ModalStack } from '../common/modal-stack.js';
@@ -19,12 +18,7 @@ export function SendLayout() {
 
   useEffect(() => payments.openFlow(), [payments]);
 
-  // A new link closes this flow, and then opens as a flow of its own.
-  const hasPendingLink = useStore(useServices().links.store, (state) => state.pendingUrl !== null);
-  const shouldClose = useIsFocused() && hasPendingLink && !confirmation.isPending;
-  useEffect(() => {
-    if (shouldClose) closeFlow();
-  }, [shouldClose, closeFlow]);
+  useCloseOnLink({ closeFlow, isConfirming: confirmation.isPending });
 
   return (
     <SendFlowContext value={{ feeChoice, confirmation, closeFlow }}>
@@ -46,4 +40,16 @@ export function SendLayout() {
       </ModalStack>
     </SendFlowContext>
   );
+}
+
+/**
+ * A new link closes this flow, and then opens as a flow of its own. One that arrives while the user
+ * is confirming waits until they close the flow, so that they see the result of their payment.
+ */
+function useCloseOnLink({ closeFlow, isConfirming }) {
+  const { links } = useServices();
+  useEffect(() => {
+    if (isConfirming) return undefined;
+    return links.store.subscribe(({ pendingUrl }) => pendingUrl !== null && closeFlow());
+  }, [links, isConfirming, closeFlow]);
 }

@@ -43,7 +43,7 @@ export function UnpayableInvoice({ blocker, invoice, onRenew }) {
         icon={icon}
         color={color}
         title={title}
-        message={isExpired ? `${message} Nothing was sent.` : message}
+        message={isExpired ? `${message}\nNothing was sent.` : message}
       />
     </StepScreen>
   );

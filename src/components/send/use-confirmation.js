@@ -35,6 +35,12 @@ export function useConfirmation() {
     newAttempt.send(options);
   }
 
+  /** Returns to the review of a payment that has failed. */
+  function discardAttempt() {
+    canStartRef.current = true;
+    setAttempt(null);
+  }
+
   async function signPlan({ wallet, plan, title }) {
     if (wallet.id !== HOT_WALLET_ID) return signOnDevice({ wallet, plan });
     if (!(await requirePin({ title }))) return null;
@@ -60,6 +66,7 @@ export function useConfirmation() {
     attempt,
     isPending,
     error,
+    discardAttempt,
     confirmPlan: (payment) => run(confirmPlan, payment),
     confirmInvoice: (payment) => run(confirmInvoice, payment),
   };

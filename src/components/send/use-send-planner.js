@@ -5,7 +5,8 @@ import { useOnchainWallet } from '../../providers/application.js';
 
 /**
  * Returns the memoized `planAtRate(feeRateSatVb)` for a payment from the wallet of `draft`, or null
- * while its coins are loading or the user has yet to pick some. It changes with the wallet's coins.
+ * without an address, while its coins are loading, or while the user has yet to pick some.
+ * It changes with the wallet's coins.
  */
 export function useSendPlanner(draft, { amountSat, isMax }) {
   const { request, walletId, autopilotStrategy, selectedOutpoints } = draft;
@@ -23,7 +24,7 @@ export function useSendPlanner(draft, { amountSat, isMax }) {
     // eslint-disable-next-line react-hooks/exhaustive-deps -- planSend reads `utxos` from the wallet
     [wallet, utxos, request.address, amountSat, isMax, autopilotStrategy, selectedOutpoints],
   );
-  return utxos === null || isAwaitingCoins(draft) ? null : planAtRate;
+  return request.address === null || utxos === null || isAwaitingCoins(draft) ? null : planAtRate;
 }
 
 export function isAwaitingCoins({ autopilotStrategy, selectedOutpoints }) {

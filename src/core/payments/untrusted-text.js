@@ -5,7 +5,6 @@ const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Joiners and variation selectors: part of emoji and of some scripts, never of an identifier.
 const JOINING_CHARACTERS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
-// eslint-disable-next-line no-control-regex -- control characters are what this pattern removes
 const SPACE_OR_CONTROL_RUNS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 

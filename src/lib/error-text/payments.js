@@ -179,5 +179,5 @@ export const paymentsErrorText = {
     message: `This recipient takes ${formatNumber(minAmountSat)} to ${formatSats(maxAmountSat)}.`,
   }),
 
-  FEE_RATE_INVALID: { title: 'Enter the fee rate as a number', message: 'For example, 4.' },
+  FEE_RATE_INVALID: { title: 'Check the fee rate', message: 'Enter the fee rate as a number.' },
 };

@@ -162,7 +162,7 @@ export async function boost(phone) {
   await phone.press('Details');
   await phone.press('Boost');
   await phone.capture('boost-consent');
-  await phone.press(/^Take the fee/, 'switch');
+  await phone.press(/^Take it/, 'switch');
   await phone.press('Confirm with PIN');
   await phone.enterPin();
   await phone.waitForText('Boosted');
