@@ -1,5 +1,5 @@
 import { normalizeZ } from '@noble/curves/abstract/curve.js';
-import { schnorr, secp256k1 } from '@noble/curves/secp256k1.js';
+import { schnorr } from '@noble/curves/secp256k1.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { ripemd160 } from '@noble/hashes/legacy.js';
@@ -16,11 +16,11 @@ import {
   getScriptAddress,
   getWitnessScript,
 } from './address-encoding.js';
+import { Point } from './curve.js';
 import { runToCompletion } from './steps.js';
 
 export { getAddressScript, getScriptAddress } from './address-encoding.js';
 
-const { Point } = secp256k1;
 const MAX_ADDRESS_COUNT = 100_000;
 
 /**
@@ -40,7 +40,8 @@ export function createAddressChain({ accountXpub, addressType, network, isChange
   if (!ADDRESS_TYPES.includes(addressType)) {
     throw new WalletError('ADDRESS_TYPE_UNKNOWN', `addressType ${addressType} is not supported`);
   }
-  const accountNode = parseAccountXpub(accountXpub, network);
+  const accountKey = parseAccountXpub(accountXpub, network);
+  const accountNode = createNode(Point.fromBytes(accountKey.publicKey), accountKey.chainCode);
   const chainChild = deriveChild(accountNode, isChange ? 1 : 0);
   const chainNode = createNode(normalizeZ(Point, [chainChild.point])[0], chainChild.chainCode);
 
@@ -79,11 +80,11 @@ export function getRedeemScript(publicKey) {
 }
 
 /**
- * Returns BIP32's HMAC as a function of a non-hardened index: 32 bytes of tweak, then the child's
+ * Returns BIP32's HMAC as a function of the index: 32 bytes of tweak, then the child's
  * chain code. What the children have in common is hashed once.
  */
-export function createChildHasher(publicKeyBytes, chainCode) {
-  const hasher = hmac.create(sha512, chainCode).update(publicKeyBytes);
+export function createChildHasher(keyData, chainCode) {
+  const hasher = hmac.create(sha512, chainCode).update(keyData);
   return function hashChild(index) {
     const indexBytes = new Uint8Array(4);
     new DataView(indexBytes.buffer).setUint32(0, index);
@@ -96,7 +97,8 @@ export function getTaprootTweak(publicKeyBytes) {
   return schnorr.utils.taggedHash('TapTweak', publicKeyBytes.subarray(1));
 }
 
-function parseAccountXpub(accountXpub, network) {
+/** Returns the `{ publicKey, chainCode }` of an extended public key. */
+export function parseAccountXpub(accountXpub, network) {
   const { bip32Versions } = getNetworkParameters(network);
   let key;
   try {
@@ -107,7 +109,7 @@ function parseAccountXpub(accountXpub, network) {
   if (key === null || key.privateKey) {
     throw new WalletError('XPUB_INVALID', `accountXpub is not a public key of network ${network}`);
   }
-  return createNode(Point.fromBytes(key.publicKey), key.chainCode);
+  return { publicKey: key.publicKey, chainCode: key.chainCode };
 }
 
 function assertIndexRange(startIndex, addressCount) {

@@ -1,99 +1,90 @@
-import { schnorr, secp256k1 } from '@noble/curves/secp256k1.js';
+import { schnorr } from '@noble/curves/secp256k1.js';
+import { equalBytes } from '@noble/curves/utils.js';
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 
 import { WalletError } from '../errors.js';
-import { deriveMasterKey } from '../seed/derivation.js';
-import { createChildHasher, deriveAddresses, getTaprootTweak } from './addresses.js';
+import { deriveAddresses, getTaprootTweak, parseAccountXpub } from './addresses.js';
+import { Point, signEcdsa } from './curve.js';
+import { createKeyTree } from './private-keys.js';
 import { createSighasher, SIGHASH_ALL } from './sighash.js';
 import { runInSlices } from './steps.js';
 
-const { Fn } = secp256k1.Point;
+const { Fn } = Point;
 
-/** Signs with the keys of the vault's seed. No key outlives the call. */
+/** Signs with the keys of the vault's seed, and zeroes them afterwards. */
 export function createSeedSigner({ vault, network }) {
+  async function signWithSeed(plan, seed) {
+    const keyTree = createKeyTree(seed);
+    try {
+      await runInSlices(assertOwnPlan(plan, keyTree, network));
+      return await runInSlices(signInputs(plan, keyTree));
+    } finally {
+      keyTree.wipe();
+    }
+  }
+
   return {
     isInProcess: true,
-    signPlan: (plan) => vault.withSeed((seed) => runInSlices(signInputs(plan, seed, network))),
+    signPlan: (plan) => vault.withSeed((seed) => signWithSeed(plan, seed)),
   };
 }
 
-function* signInputs(plan, seed, network) {
-  const masterKey = deriveMasterKey(seed, network);
-  const keysByPath = new Map([['m', masterKey]]);
+/** The plan's xpubs and change address come from the database, which is not secure storage. */
+function* assertOwnPlan({ accounts, inputs, outputs }, keyTree, network) {
+  const changeOutputs = outputs.filter((output) => output.role === 'change');
+  const usedTypes = new Set([...inputs, ...changeOutputs].map((item) => item.addressType));
+  const accountsByType = new Map(accounts.map((account) => [account.addressType, account]));
 
-  /** Each key above the addresses is derived once, however many inputs share it. */
-  function* deriveKey(path) {
-    if (!keysByPath.has(path)) {
-      const separatorIndex = path.lastIndexOf('/');
-      const parentKey = yield* deriveKey(path.slice(0, separatorIndex));
-      yield;
-      keysByPath.set(path, parentKey.derive(`m${path.slice(separatorIndex)}`));
-    }
-    return keysByPath.get(path);
+  for (const addressType of usedTypes) {
+    const { path, xpub } = accountsByType.get(addressType);
+    const { publicKey, chainCode } = parseAccountXpub(xpub, network);
+    const isOwnAccount =
+      equalBytes(publicKey, keyTree.getPublicKey(path)) &&
+      equalBytes(chainCode, keyTree.getNode(path).chainCode);
+    if (!isOwnAccount) throwMismatch(`account ${path}`);
+    yield;
   }
-
-  try {
-    const changeOutputs = plan.outputs.filter((output) => output.role === 'change');
-    const usedTypes = new Set([...plan.inputs, ...changeOutputs].map((item) => item.addressType));
-    const accountsByType = new Map(plan.accounts.map((account) => [account.addressType, account]));
-    for (const addressType of usedTypes) {
-      const { path, xpub } = accountsByType.get(addressType);
-      if ((yield* deriveKey(path)).publicExtendedKey !== xpub) throwMismatch(`account ${path}`);
-    }
-    for (const output of changeOutputs) {
-      yield;
-      assertOwnChange(output, accountsByType.get(output.addressType).xpub, network);
-    }
-
-    const getSighash = createSighasher(plan);
-    const signatures = [];
-    for (const [inputIndex, input] of plan.inputs.entries()) {
-      const chainKey = yield* deriveKey(input.path.slice(0, input.path.lastIndexOf('/')));
-      yield;
-      const signature = signInput(input, chainKey, getSighash(inputIndex));
-      signatures.push({ inputIndex, signature });
-    }
-    return signatures;
-  } finally {
-    for (const key of keysByPath.values()) key.wipePrivateData();
+  for (const { addressType, isChange, index, script, path } of changeOutputs) {
+    const accountXpub = accountsByType.get(addressType).xpub;
+    const range = { startIndex: index, addressCount: 1 };
+    const [derived] = deriveAddresses({ accountXpub, addressType, network, isChange, ...range });
+    if (derived.script !== script) throwMismatch(`change output ${path}`);
+    yield;
   }
 }
 
-/** The plan's change address comes from the database, so it is derived again before it is paid. */
-function assertOwnChange({ addressType, isChange, index, script, path }, accountXpub, network) {
-  const range = { startIndex: index, addressCount: 1 };
-  const [derived] = deriveAddresses({ accountXpub, addressType, network, isChange, ...range });
-  if (derived.script !== script) throwMismatch(`change output ${path}`);
-}
-
-function signInput(input, chainKey, sighash) {
-  const scalar = deriveChildScalar(chainKey, input.index);
-  const isTaproot = input.addressType === 'p2tr';
-  const secretKey = Fn.toBytes(isTaproot ? tweakTaprootScalar(scalar, input.publicKey) : scalar);
-  try {
-    if (isTaproot) return schnorr.sign(sighash, secretKey);
-    const signature = secp256k1.sign(sighash, secretKey, { prehash: false, format: 'der' });
-    return concatBytes(signature, Uint8Array.of(SIGHASH_ALL));
-  } finally {
-    secretKey.fill(0);
+function* signInputs(plan, keyTree) {
+  const getSighash = createSighasher(plan);
+  const signatures = [];
+  for (const [inputIndex, { path, addressType, publicKey }] of plan.inputs.entries()) {
+    const { secretKey } = keyTree.getNode(path);
+    const sighash = getSighash(inputIndex);
+    const signature =
+      addressType === 'p2tr'
+        ? signTaprootInput(sighash, secretKey, publicKey)
+        : signEcdsaInput(sighash, secretKey);
+    signatures.push({ inputIndex, signature });
+    yield;
   }
+  return signatures;
 }
 
-/**
- * BIP32's CKDpriv for an address. `HDKey.deriveChild` would also compute the public key, which
- * the plan already has and which costs as much as the signature.
- */
-function deriveChildScalar({ privateKey, publicKey, chainCode }, index) {
-  const digest = createChildHasher(publicKey, chainCode)(index);
-  const scalar = Fn.add(Fn.fromBytes(privateKey), Fn.fromBytes(digest.subarray(0, 32)));
-  privateKey.fill(0);
-  return scalar;
+function signEcdsaInput(sighash, secretKey) {
+  const signature = signEcdsa(sighash, secretKey, { prehash: false, format: 'der' });
+  return concatBytes(signature, Uint8Array.of(SIGHASH_ALL));
 }
 
 /** BIP86. The branch depends on the public key alone. */
-function tweakTaprootScalar(scalar, publicKey) {
+function signTaprootInput(sighash, secretKey, publicKey) {
+  const scalar = Fn.fromBytes(secretKey);
   const evenScalar = publicKey.startsWith('02') ? scalar : Fn.neg(scalar);
-  return Fn.add(evenScalar, Fn.fromBytes(getTaprootTweak(hexToBytes(publicKey))));
+  const tweak = Fn.fromBytes(getTaprootTweak(hexToBytes(publicKey)));
+  const tweakedKey = Fn.toBytes(Fn.add(evenScalar, tweak));
+  try {
+    return schnorr.sign(sighash, tweakedKey);
+  } finally {
+    tweakedKey.fill(0);
+  }
 }
 
 function throwMismatch(subject) {
