@@ -6,11 +6,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../providers/application.js';
 import { Chip } from '../common/chip.js';
-import { Heading } from '../common/heading.js';
 import { Screen } from '../common/screen.js';
 import { GlassButton } from '../glass/glass-button.js';
-import { DeviceIllustration } from './device-illustration.js';
-import { DeviceConnecting, DeviceError, DeviceErrorActions } from './device-status.js';
+import {
+  DeviceConnecting,
+  DeviceError,
+  DeviceErrorActions,
+  DeviceStatus,
+} from './device-status.js';
 import { PlanComparison } from './plan-comparison.js';
 import { useDeviceOperation } from './use-device-operation.js';
 import { useHardwareWallet } from './use-hardware-records.js';
@@ -68,15 +71,15 @@ function Approval({ wallet, plan, settle }) {
       )}
       {(status === 'idle' || status === 'connecting') && <DeviceConnecting />}
       {status === 'prompting' && (
-        <>
-          <DeviceIllustration displayText={'Review\ntransaction'} isPulsing isCompact />
-          <Heading
-            title="Approve on your device"
-            message="Approve only if its screen shows exactly this."
-            isCentered
-          />
+        <DeviceStatus
+          title="Approve on your device"
+          message="Approve only if its screen shows exactly this."
+          displayText={'Review\ntransaction'}
+          isWaiting
+          isCompact
+        >
           <PlanComparison plan={plan} />
-        </>
+        </DeviceStatus>
       )}
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -19,6 +18,9 @@ const WIDTH = 272;
 const DEVICE_HEIGHT = 68;
 const HALO_SIZE = 196;
 const BADGE_SIZE = 52;
+// On a short screen, or with large text, the words need the room.
+const MIN_HEIGHT_FOR_FULL_SIZE = 700;
+const REDUCED_SCALE = 0.56;
 const PULSE_DURATION_MS = 1800;
 
 // The device is an object, so its colours are the same in both appearances.
@@ -33,17 +35,24 @@ const DEVICE_COLORS = {
 
 /**
  * A signing device whose display reads `displayText`, on a disc in the theme colour `color`.
- * `badgeIcon` marks its state, and `isPulsing` shows that the phone is waiting for it.
+ * `badgeIcon` marks its state, and `isWaiting` shows that the phone is waiting for it.
  */
 export function DeviceIllustration({
-  displayText,
+  displayText = 'Bitcoin\nis ready',
   badgeIcon,
   color = 'onchain',
-  isPulsing = false,
+  isWaiting = false,
   isCompact = false,
 }) {
   const { colors } = useTheme();
   const haloSize = isCompact ? HALO_SIZE * 0.62 : HALO_SIZE;
+  const { height, fontScale } = useWindowDimensions();
+  const scale = height / fontScale < MIN_HEIGHT_FOR_FULL_SIZE ? REDUCED_SCALE : 1;
+  const sizeStyle = {
+    height: haloSize,
+    marginVertical: (haloSize * (scale - 1)) / 2,
+    transform: [{ scale }],
+  };
   const haloStyle = {
     width: haloSize,
     height: haloSize,
@@ -51,9 +60,9 @@ export function DeviceIllustration({
   };
   const badgeStyle = { backgroundColor: colors[color], borderColor: colors.background };
   return (
-    <View aria-hidden style={[styles.illustration, { height: haloSize }]}>
+    <View aria-hidden style={[styles.illustration, sizeStyle]}>
       <View style={[styles.halo, haloStyle]} />
-      {isPulsing && <Pulse style={haloStyle} />}
+      {isWaiting && <Pulse style={haloStyle} />}
       <View style={styles.device}>
         <DeviceBody />
         <View style={styles.display}>
@@ -72,11 +81,12 @@ export function DeviceIllustration({
 }
 
 function DeviceBody() {
+  const gradientId = useId();
   const { body, edge, display, lightSteel, darkSteel } = DEVICE_COLORS;
   return (
     <Svg width={WIDTH} height={DEVICE_HEIGHT}>
       <Defs>
-        <LinearGradient id="steel" x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={lightSteel} />
           <Stop offset="1" stopColor={darkSteel} />
         </LinearGradient>
@@ -86,7 +96,7 @@ function DeviceBody() {
       <Rect x={56} y={14} width={96} height={40} rx={5} fill={display} stroke={edge} />
       <Path
         d="M193 .5H262a9 9 0 0 1 9 9v49a9 9 0 0 1-9 9H193a33.5 33.5 0 0 1 0-67z"
-        fill="url(#steel)"
+        fill={`url(#${gradientId})`}
         stroke={darkSteel}
       />
       <Circle cx={193} cy={34} r={15} fill={body} stroke={lightSteel} strokeWidth={3} />
@@ -95,17 +105,15 @@ function DeviceBody() {
 }
 
 function Pulse({ style }) {
-  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),
     transform: [{ scale: 0.7 + 0.55 * progress.get() }],
   }));
   useEffect(() => {
-    if (isMotionReduced) return;
     const timing = { duration: PULSE_DURATION_MS, easing: Easing.out(Easing.quad) };
     progress.set(withRepeat(withTiming(1, timing), -1));
-  }, [isMotionReduced, progress]);
+  }, [progress]);
   return <Animated.View style={[styles.halo, style, pulseStyle]} />;
 }
 

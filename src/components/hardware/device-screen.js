@@ -42,7 +42,7 @@ export function DeviceScreen() {
         <ListRow
           icon={Hash}
           title="Add an address type"
-          onPress={() => openRoute('/pair', { deviceId })}
+          onPress={() => openRoute('/pair', { deviceId, kind: 'addressType' })}
         />
       </Section>
       <Section title="Device">
@@ -54,7 +54,7 @@ export function DeviceScreen() {
         <ListRow
           icon={Bluetooth}
           title="Pair again"
-          subtitle="On a new phone, or with a replacement device"
+          subtitle="For a new phone or a new device"
           onPress={() => openRoute('/pair')}
         />
         <ListRow

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Bitcoin from 'lucide-react-native/icons/bitcoin';
 import Clock from 'lucide-react-native/icons/clock';
@@ -25,40 +26,40 @@ const ILLUSTRATIONS_BY_ERROR_CODE = {
   BLUETOOTH_PERMISSION_DENIED: { badgeIcon: BluetoothOff },
   BLUETOOTH_NEEDS_LOCATION: { badgeIcon: MapPinOff },
   BLUETOOTH_UNAVAILABLE: { badgeIcon: BluetoothOff, color: 'destructive' },
-  DEVICE_NONE_FOUND: { badgeIcon: SearchX },
-  DEVICE_UNREACHABLE: { badgeIcon: SearchX },
+  DEVICE_NONE_FOUND: { badgeIcon: SearchX, displayText: '' },
+  DEVICE_UNREACHABLE: { badgeIcon: SearchX, displayText: '' },
   DEVICE_LOCKED: { badgeIcon: Lock, displayText: 'Enter PIN\n_ _ _ _' },
   DEVICE_APP_CLOSED: { badgeIcon: Bitcoin, displayText: '‹   Bitcoin   ›' },
   DEVICE_APP_OUTDATED: { badgeIcon: Bitcoin, displayText: 'Bitcoin' },
-  DEVICE_WALLET_MISMATCH: { badgeIcon: KeyRound, displayText: 'Bitcoin\nis ready' },
+  DEVICE_WALLET_MISMATCH: { badgeIcon: KeyRound },
   DEVICE_REJECTED: { badgeIcon: X, displayText: 'Rejected', color: 'destructive' },
-  DEVICE_TIMEOUT: { badgeIcon: Clock, color: 'destructive' },
-  DEVICE_DISCONNECTED: { badgeIcon: Unplug, color: 'destructive' },
+  DEVICE_TIMEOUT: { badgeIcon: Clock, displayText: '', color: 'destructive' },
+  DEVICE_DISCONNECTED: { badgeIcon: Unplug, displayText: '', color: 'destructive' },
 };
-const FAILURE_ILLUSTRATION = { badgeIcon: TriangleAlert, color: 'destructive' };
+const FAILURE_ILLUSTRATION = { badgeIcon: TriangleAlert, displayText: '', color: 'destructive' };
 
 /** A state of the device that fills the page. Other props go to the illustration. */
-export function DeviceStatus({ title, message, children, ...illustrationProps }) {
+export function DeviceStatus({ title, message, isWaiting, children, ...illustrationProps }) {
   return (
     <View aria-live="polite" style={styles.status}>
-      <DeviceIllustration {...illustrationProps} />
+      {isWaiting && <ScreenWakeLock />}
+      <DeviceIllustration isWaiting={isWaiting} {...illustrationProps} />
       <Heading title={title} message={message} isCentered />
       {children}
     </View>
   );
 }
 
+/** The user's hands are on the device, and a phone that falls asleep would end the operation. */
+function ScreenWakeLock() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function DeviceConnecting({
   message = 'Keep your device unlocked, with its Bitcoin app open.',
 }) {
-  return (
-    <DeviceStatus
-      title="Connecting"
-      message={message}
-      displayText={'Bitcoin\nis ready'}
-      isPulsing
-    />
-  );
+  return <DeviceStatus title="Connecting" message={message} isWaiting />;
 }
 
 export function DeviceError({ error, children }) {
@@ -91,5 +92,5 @@ export function DeviceErrorActions({ error, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 12 },
+  status: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingVertical: 4 },
 });

@@ -42,6 +42,7 @@ export function ForgetScreen() {
       <DeviceStatus
         title={`Forget “${wallet?.name ?? device.label}”?`}
         message={getConsequenceText(wallet)}
+        displayText=""
         badgeIcon={Unplug}
         color="destructive"
       />

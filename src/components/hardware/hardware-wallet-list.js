@@ -10,7 +10,7 @@ export function HardwareWalletList() {
   const records = useHardwareWallets();
   if (records.length === 0) return null;
   return (
-    <Section title="Hardware wallets" hasDividers>
+    <Section title="Hardware wallets · not in the total" hasDividers>
       {records.map((record) => (
         <HardwareWalletRow
           key={record.id}

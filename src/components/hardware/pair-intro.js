@@ -21,7 +21,6 @@ const STANDARD_INTRO = {
   status: {
     title: 'Connect your Ledger',
     message: 'Its keys stay on the device, and every payment is approved on its screen.',
-    displayText: 'Bitcoin\nis ready',
   },
   steps: [
     { icon: LockOpen, title: 'Unlock it', subtitle: 'Nano X, Nano Gen5, Flex or Stax' },

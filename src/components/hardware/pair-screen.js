@@ -16,7 +16,7 @@ import { PairSetup } from './pair-setup.js';
 import { usePairedDevice } from './use-hardware-records.js';
 import { usePairing } from './use-pairing.js';
 
-/** `deviceId` adds a wallet of a paired device, and `kind=hidden` starts with a hidden one. */
+/** With `deviceId`, adds a wallet of that paired device: `kind` is 'hidden' or 'addressType'. */
 export function PairScreen() {
   const { deviceId, kind } = useLocalSearchParams();
   const knownDevice = usePairedDevice(deviceId);
@@ -24,11 +24,19 @@ export function PairScreen() {
   const { step, error, isHidden } = pairing;
   const screenProps = { title: isHidden ? 'Add hidden wallet' : 'Pair a device', leading: 'close' };
 
-  if (step === 'setup') return <PairSetup pairing={pairing} screenProps={screenProps} />;
+  if (step === 'setup') {
+    return (
+      <PairSetup
+        pairing={pairing}
+        screenProps={screenProps}
+        isAddingTypeAtFirst={kind === 'addressType'}
+      />
+    );
+  }
   if (step === 'paired') return <PairResult pairing={pairing} />;
 
   const restartButton = (
-    <GlassButton label="Back" variant="plain" onPress={() => pairing.restart({ isHidden })} />
+    <GlassButton label="Start over" variant="plain" onPress={() => pairing.restart({ isHidden })} />
   );
   if (error) {
     const actions = <DeviceErrorActions error={error} onRetry={pairing.proceed} />;
@@ -75,7 +83,6 @@ function PairResult({ pairing }) {
       <DeviceStatus
         title="Paired"
         message={`“${pairing.wallet.name}” is on Home now. This phone can watch it, and only your device can spend from it.`}
-        displayText={'Bitcoin\nis ready'}
         badgeIcon={Check}
         color="incoming"
       />

@@ -27,9 +27,8 @@ export function PairSearch({ pairing, screenProps }) {
       <DeviceStatus
         title={hasDevices ? 'Choose your device' : 'Looking for your device'}
         message={hasDevices ? 'Tap the one that’s yours.' : 'Keep it close to this phone.'}
-        displayText={'Bitcoin\nis ready'}
         badgeIcon={Bluetooth}
-        isPulsing={isSearching}
+        isWaiting={isSearching}
       >
         <GlassCard hasRows>
           {!hasDevices && <SkeletonRows rowCount={1} />}

@@ -23,14 +23,15 @@ import { useHardwareWallets } from './use-hardware-records.js';
 const OFFERED_ADDRESS_TYPES = ['p2wpkh', 'p2tr', 'p2sh-p2wpkh', 'p2pkh'];
 
 /** Names the wallet that is open on the device, or says that it is already paired. */
-export function PairSetup({ pairing, screenProps }) {
+export function PairSetup({ pairing, screenProps, isAddingTypeAtFirst }) {
   const router = useRouter();
   // The records at the time of connecting: the wallet saved here must not count as known.
   const [wallets] = useState(useHardwareWallets());
   const knownWallets = findWalletsOfIdentity(wallets, pairing.identity);
-  const [isAddingType, setIsAddingType] = useState(false);
+  const [isAddingType, setIsAddingType] = useState(isAddingTypeAtFirst && !pairing.isHidden);
+  const hasFreeType = knownWallets.length < OFFERED_ADDRESS_TYPES.length;
 
-  if (knownWallets.length === 0 || isAddingType) {
+  if (knownWallets.length === 0 || (isAddingType && hasFreeType)) {
     return <WalletForm {...{ pairing, screenProps, wallets, knownWallets }} />;
   }
 
@@ -41,7 +42,6 @@ export function PairSetup({ pairing, screenProps }) {
         <DeviceStatus
           title="No hidden wallet is open"
           message={`Your device still has “${name}” open. Enter the passphrase on the device, then try again.`}
-          displayText={'Bitcoin\nis ready'}
           badgeIcon={KeyRound}
         />
       </Screen>
@@ -50,7 +50,7 @@ export function PairSetup({ pairing, screenProps }) {
 
   const footer = (
     <>
-      {knownWallets.length < OFFERED_ADDRESS_TYPES.length && (
+      {hasFreeType && (
         <GlassButton
           label="Add another address type"
           variant="secondary"
@@ -65,7 +65,6 @@ export function PairSetup({ pairing, screenProps }) {
       <DeviceStatus
         title="Already paired"
         message={`Your device has “${name}” open, and it’s ready to use on this phone.`}
-        displayText={'Bitcoin\nis ready'}
         badgeIcon={Check}
         color="incoming"
       />
@@ -118,6 +117,10 @@ function WalletForm({ pairing, screenProps, wallets, knownWallets }) {
         name="addressType"
         render={({ field }) => <AddressTypeChoice {...field} takenTypes={takenTypes} />}
       />
+      <Text variant="caption" color="muted">
+        Already have bitcoin on this device? Choose the address type that you used before. You can
+        add the other types later.
+      </Text>
       {knownWallets.length === 0 && (
         <Controller
           control={control}
@@ -132,10 +135,6 @@ function WalletForm({ pairing, screenProps, wallets, knownWallets }) {
           )}
         />
       )}
-      <Text variant="caption" color="muted">
-        Already have bitcoin on this device? Choose the address type that you used before. You can
-        add the other types later.
-      </Text>
     </Screen>
   );
 }

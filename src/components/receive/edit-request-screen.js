@@ -37,7 +37,7 @@ export function EditRequestScreen() {
           label="Note"
           showsLabel={false}
           placeholder="Add a note"
-          hint="The sender sees it, and so do you in Activity."
+          hint="The sender sees this note."
           value={field.value}
           onChangeText={field.onChange}
           maxLength={MAX_NOTE_LENGTH}
@@ -66,5 +66,5 @@ export function EditRequestScreen() {
 }
 
 const styles = StyleSheet.create({
-  note: { alignSelf: 'stretch', marginVertical: 12 },
+  note: { alignSelf: 'stretch', marginBottom: 4 },
 });

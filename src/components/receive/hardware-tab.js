@@ -22,7 +22,6 @@ export function HardwareTab({ hardware, ...tabProps }) {
       <DeviceStatus
         title="No device paired"
         message="Pair a Ledger to receive to keys that never touch this phone."
-        displayText={'Bitcoin\nis ready'}
       />
     );
   }
@@ -65,7 +64,7 @@ function Verification({ hardware: { record, status, error, promptedAddress } }) 
         title="Compare the address"
         message="Approve on your device only if every character is the same."
         displayText={`Address\n${promptedAddress.slice(0, 10)}…`}
-        isPulsing
+        isWaiting
         isCompact
       >
         <AddressCard caption="Not verified yet" address={promptedAddress} />

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -24,7 +24,7 @@ const COUNTDOWN_INTERVAL_MS = 1000;
 
 /** The unified request, or the reason why there is none. */
 export function LightningTab({ lightning, ...tabProps }) {
-  const { availability, invoice, isExpired, error, renew } = lightning;
+  const { availability, invoice, isExpired, error } = lightning;
   if (availability === 'starting') {
     return (
       <StatusView
@@ -42,13 +42,7 @@ export function LightningTab({ lightning, ...tabProps }) {
       </>
     );
   }
-  if (error) {
-    return (
-      <ErrorState error={error}>
-        <GlassButton label="Retry" icon={RotateCw} onPress={renew} style={styles.action} />
-      </ErrorState>
-    );
-  }
+  if (error) return <ErrorState error={error} />;
   if (isExpired) {
     return (
       <StatusView
@@ -56,9 +50,7 @@ export function LightningTab({ lightning, ...tabProps }) {
         color="lightning"
         title="Request expired"
         message="It can no longer be paid over Lightning. Renew it to get a new code."
-      >
-        <GlassButton label="Renew request" icon={RotateCw} onPress={renew} style={styles.action} />
-      </StatusView>
+      />
     );
   }
   return (
@@ -75,6 +67,9 @@ function InvoiceDetails({ invoice }) {
   const { isCopied, copyText } = useCopy();
   const { store } = useRuntime().lightning;
   const inboundCapacitySat = useStore(store, (state) => state.inboundCapacitySat);
+  const isPeerConnected = useStore(store, ({ channels }) =>
+    channels.some((channel) => channel.state === 'open' && channel.isPeerConnected),
+  );
   const remainingMs = Math.max(0, invoice.expiresAtMs - useNow(COUNTDOWN_INTERVAL_MS));
   // Only Android can keep the node online for as long as the app is in the background.
   const staysOnline = useSettings(({ wakeToPay }) => wakeToPay) && Platform.OS === 'android';
@@ -83,9 +78,13 @@ function InvoiceDetails({ invoice }) {
   return (
     <View style={styles.details}>
       <Chip
-        icon={Zap}
+        icon={isPeerConnected ? Zap : ZapOff}
         iconColor="lightning"
-        label={`You can receive up to ${formatNumber(inboundCapacitySat)} instantly`}
+        label={
+          isPeerConnected
+            ? `You can receive up to ${formatNumber(inboundCapacitySat)} instantly`
+            : 'Reconnecting · only on-chain works for now'
+        }
       />
       <Text variant="caption" color="muted" isCentered>
         {staysOnline ? expiryText : `Keep the app open until it’s paid · ${expiryText}`}
@@ -101,6 +100,5 @@ function InvoiceDetails({ invoice }) {
 }
 
 const styles = StyleSheet.create({
-  action: { minWidth: 220 },
   details: { alignItems: 'center', gap: 8, marginTop: -4 },
 });

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import Bitcoin from 'lucide-react-native/icons/bitcoin';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
@@ -9,16 +8,20 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOnchainWallet, useRuntime, useServices } from '../../providers/application.js';
-import { useFiat } from '../../providers/fiat.js';
 import { useFormat } from '../../providers/format.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { Chip } from '../common/chip.js';
+import { Heading } from '../common/heading.js';
 import { Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { StatusView } from '../common/status-view.js';
 import { Text } from '../common/text.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { useHardwareWallet } from '../hardware/use-hardware-records.js';
+import { ReceivedMark } from './received-mark.js';
+import { useAmountCaption } from './request-summary.js';
+
+const LAYER_ICONS = { lightning: Zap, onchain: Bitcoin };
 
 /** `payment` is the activity that paid `request`. */
 export function PaymentReceived({ payment, request, onNewRequest }) {
@@ -67,24 +70,20 @@ function useCurrentStatus({ id, layer, walletId, status }) {
 
 function Receipt({ payment, request, isPending }) {
   const { formatSats } = useFormat();
-  const { formatFiat } = useFiat();
+  const caption = useAmountCaption(payment.amountSat, request.note);
   const hardwareWallet = useHardwareWallet(payment.walletId);
   const { amountSat, layer } = payment;
-  const isLightning = layer === 'lightning';
-  const destination = isLightning ? 'Spending' : (hardwareWallet?.name ?? 'Savings');
+  const destination = layer === 'lightning' ? 'Spending' : (hardwareWallet?.name ?? 'Savings');
   const isShort = request.amountSat !== null && amountSat < request.amountSat;
 
   return (
-    <StatusView icon={Check} color="incoming" title="Payment received">
-      <AmountDisplay
-        amountSat={amountSat}
-        direction="in"
-        color="incoming"
-        caption={[formatFiat(amountSat), request.note].filter(Boolean).join(' · ')}
-      />
+    <View style={styles.receipt}>
+      <ReceivedMark />
+      <Heading title="Payment received" isCentered />
+      <AmountDisplay amountSat={amountSat} direction="in" color="incoming" caption={caption} />
       <Chip
         label={isPending ? `Confirming · to ${destination}` : `In ${destination}`}
-        icon={isLightning ? Zap : isPending ? Clock : Bitcoin}
+        icon={isPending ? Clock : LAYER_ICONS[layer]}
         iconColor={layer}
       />
       {isPending && (
@@ -102,10 +101,11 @@ function Receipt({ payment, request, isPending }) {
           />
         </View>
       )}
-    </StatusView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  receipt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18 },
   notice: { alignSelf: 'stretch' },
 });

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 
 import { HOT_WALLET_ID } from '../../core/constants.js';
@@ -7,6 +8,7 @@ import { useRuntime, useSettings } from '../../providers/application.js';
 import { ErrorNotice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { SegmentedControl } from '../common/segmented-control.js';
+import { GlassButton } from '../glass/glass-button.js';
 import { HardwareActions, HardwareTab } from './hardware-tab.js';
 import { LightningTab } from './lightning-tab.js';
 import { OnchainTab } from './onchain-tab.js';
@@ -69,12 +71,7 @@ function OpenRequest({ walletId, request, tab, onTabChange, onPayment }) {
     onTabChange(nextTab);
   }
 
-  const footer =
-    tab === 'hardware' && !hardware.isVerified ? (
-      <HardwareActions hardware={hardware} />
-    ) : (
-      <RequestActions text={text} />
-    );
+  const footer = <TabActions {...{ tab, text, lightning, hardware }} />;
   return (
     <Screen title="Receive" leading="close" footer={footer}>
       <SegmentedControl options={TABS} value={tab} onChange={changeTab} />
@@ -84,6 +81,15 @@ function OpenRequest({ walletId, request, tab, onTabChange, onPayment }) {
       {tab === 'hardware' && <HardwareTab {...tabProps} hardware={hardware} />}
     </Screen>
   );
+}
+
+function TabActions({ tab, text, lightning, hardware }) {
+  if (tab === 'hardware' && !hardware.isVerified) return <HardwareActions hardware={hardware} />;
+  if (tab === 'lightning' && (lightning.isExpired || lightning.error)) {
+    const label = lightning.isExpired ? 'Renew request' : 'Retry';
+    return <GlassButton label={label} icon={RotateCw} onPress={lightning.renew} />;
+  }
+  return <RequestActions text={text} />;
 }
 
 /** What the tab lets the user share: `{ wallet, receiveAddress, invoice }`, or null for nothing. */

@@ -7,12 +7,19 @@ import { AmountDisplay } from '../common/amount-display.js';
 import { Chip } from '../common/chip.js';
 import { Text } from '../common/text.js';
 
+/** The fiat value and the note. A missing price is not worth a dash beside a note. */
+export function useAmountCaption(amountSat, note) {
+  const { formatFiat, fiatPerBtc } = useFiat();
+  const fiatText = formatFiat(amountSat ?? 0);
+  if (!note) return fiatText;
+  return fiatPerBtc === null ? note : `${fiatText} · ${note}`;
+}
+
 /** The amount and note below the QR code, or the way to add them. */
 export function RequestSummary({ request: { amountSat, note } }) {
   const router = useRouter();
-  const { formatFiat } = useFiat();
+  const caption = useAmountCaption(amountSat, note);
   if (amountSat !== null) {
-    const caption = [formatFiat(amountSat), note].filter(Boolean).join(' · ');
     return <AmountDisplay label="Requesting" amountSat={amountSat} size={34} caption={caption} />;
   }
   return (

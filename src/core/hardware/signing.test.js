@@ -146,3 +146,18 @@ test('an unusual previous transaction is included, without its witnesses', async
   const psbt = await buildPsbt({ ...plan, inputs: [unusualInput, plan.inputs[1]] });
   assert.ok(psbt.length < 2000, `PSBT has ${psbt.length} bytes`);
 });
+
+test('a child-pays-for-parent boost is displayed as a self-transfer, and accepted', async () => {
+  const { hardwareSigner, regtestChain, wallet, waitForPrompt, sign } = await createFundedWallet();
+  const parentTxid = regtestChain.fundAddress((await wallet.getReceiveAddress()).address, 20_000);
+  await wallet.sync();
+  const plan = await wallet.planBoost({ activityId: `tx:${parentTxid}`, feeRateSatVb: 10 });
+  hardwareSigner.configure({ isAutoApproving: false });
+
+  const signing = sign(plan);
+  assert.deepEqual((await waitForPrompt()).outputs, []);
+  hardwareSigner.approve();
+  const { txid } = await wallet.broadcastSigned(await signing);
+
+  assert.deepEqual(regtestChain.getMempoolTxids(), [parentTxid, txid]);
+});

@@ -16,21 +16,23 @@ export function createPaymentWatcher({ services, chain, lightning, onPayment }) 
   let isPolling = false;
 
   const pollTimer = setInterval(pollAddress, ADDRESS_POLL_INTERVAL_MS);
-  const unsubscribeFromLightning = lightning.onEvent(({ type, paymentHash, activity }) => {
-    if (type === 'paymentReceived' && paymentHashes.delete(paymentHash)) onPayment(activity);
-  });
+  const unsubscribeFromLightning = lightning.store.subscribe(checkActivities);
 
-  /** A cached address can turn out to have been paid long ago. That payment is not a new one. */
-  function isAwaitedPayment({ direction, address, status, createdAt }) {
-    if (direction !== 'in' || !addresses.has(address)) return false;
+  function isAwaitedPayment({ layer, direction, txidOrHash, address, status, createdAt }) {
+    if (direction !== 'in') return false;
+    if (layer === 'lightning') return status === 'confirmed' && paymentHashes.has(txidOrHash);
+    if (!addresses.has(address)) return false;
+    // A cached address can turn out to have been paid long ago. That payment is not a new one.
     const isRecent = Date.parse(createdAt) >= startedAtMs - BLOCK_TIME_TOLERANCE_MS;
     return status === 'pending' || (status === 'confirmed' && isRecent);
   }
 
+  /** Reads the stores, because an event can be lost when the Lightning engine restarts. */
   function checkActivities({ activities }, previousState) {
     if (activities === previousState.activities) return;
     const payment = activities.find(isAwaitedPayment);
     if (!payment) return;
+    paymentHashes.delete(payment.txidOrHash);
     addresses.delete(payment.address);
     onPayment(payment);
   }

@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { createStore } from 'zustand/vanilla';
 
-import { createEmitter } from '../emitter.js';
 import { ADDRESS_POLL_INTERVAL_MS, createPaymentWatcher } from './payment-watcher.js';
 
 const NOW = '2027-01-11T12:00:00.000Z';
@@ -12,14 +11,14 @@ const PAYMENT = { direction: 'in', address: 'shown-address', status: 'pending', 
 
 function createFixture(t, { scriptStatus = null, appState = 'active' } = {}) {
   t.mock.timers.enable({ apis: ['setInterval'] });
-  const events = createEmitter();
+  const lightning = { store: createStore(() => ({ activities: [] })) };
   const payments = [];
   const wallet = { store: createStore(() => ({ activities: [] })), sync: t.mock.fn() };
   const client = { getScriptStatuses: t.mock.fn(async () => [scriptStatus]) };
   const watcher = createPaymentWatcher({
     services: { clock: { now: () => Date.parse(NOW) }, appState: { getState: () => appState } },
     chain: { store: createStore(() => ({ status: 'online' })), client },
-    lightning: { onEvent: events.subscribe },
+    lightning,
     onPayment: (activity) => payments.push(activity),
   });
   watcher.watchAddress(wallet, RECEIVE_ADDRESS);
@@ -28,14 +27,21 @@ function createFixture(t, { scriptStatus = null, appState = 'active' } = {}) {
     t.mock.timers.tick(ADDRESS_POLL_INTERVAL_MS);
     await new Promise(setImmediate);
   }
-  return { watcher, wallet, client, events, payments, poll };
+  return { watcher, wallet, client, lightning, payments, poll };
 }
 
-test('reports only the watched invoice', (t) => {
-  const { events, payments } = createFixture(t);
-  events.emit({ type: 'paymentReceived', paymentHash: 'other-hash', activity: 'other' });
-  events.emit({ type: 'paymentReceived', paymentHash: 'shown-hash', activity: 'shown' });
-  assert.deepEqual(payments, ['shown']);
+test('reports only the watched invoice, and only once it is settled', (t) => {
+  const { lightning, payments } = createFixture(t);
+  const settled = {
+    layer: 'lightning',
+    direction: 'in',
+    txidOrHash: 'shown-hash',
+    status: 'confirmed',
+  };
+  const unrelated = { ...settled, txidOrHash: 'other-hash' };
+  lightning.store.setState({ activities: [unrelated, { ...settled, status: 'pending' }] });
+  lightning.store.setState({ activities: [unrelated, settled] });
+  assert.deepEqual(payments, [settled]);
 });
 
 test('reports a payment to the watched address once, also after it confirms', (t) => {

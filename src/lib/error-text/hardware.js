@@ -4,7 +4,7 @@ export const hardwareErrorText = {
     message: 'Turn on Bluetooth on this phone, then try again.',
   },
   BLUETOOTH_PERMISSION_DENIED: ({ isLocationPermission }) => ({
-    title: 'Allow Bluetooth',
+    title: 'Bluetooth isn’t allowed',
     message: isLocationPermission
       ? 'This version of Android needs the Location permission to find Bluetooth devices. Allow it for Holdfast in your phone’s settings.'
       : 'Holdfast reaches your Ledger over Bluetooth. Allow it in your phone’s settings.',
