@@ -32,10 +32,23 @@ export function createPeerChannels({ chain, manager, broadcaster, configOptions 
   return {
     methods: {
       /** Resolves with { channelId, fundingTxid } once the funding is in the mempool. */
-      async openChannel({ nodeId, amountSat, pushSat = 0, isAnnounced = false }) {
+      async openChannel({
+        nodeId,
+        amountSat,
+        pushSat = 0,
+        isAnnounced = false,
+        temporaryChannelId,
+      }) {
         const config = createPeerConfig({ ...configOptions, isAnnounced });
+        const proposedId = temporaryChannelId ? decodeChannelId(temporaryChannelId) : null;
         const amounts = [BigInt(amountSat), BigInt(pushSat) * 1000n];
-        const result = manager.create_channel(hexToBytes(nodeId), ...amounts, 0n, null, config);
+        const result = manager.create_channel(
+          hexToBytes(nodeId),
+          ...amounts,
+          0n,
+          proposedId,
+          config,
+        );
         const temporaryId = encodeChannelId(unwrapResult(result, `opening a channel to ${nodeId}`));
         return new Promise((resolve, reject) => openings.set(temporaryId, { resolve, reject }));
       },

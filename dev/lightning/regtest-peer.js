@@ -17,7 +17,24 @@ const TICK_INTERVAL_MS = 60_000;
  * A Lightning routing node on the regtest `chain`, in memory. `name` selects its keys, and the
  * remaining options are those of `createPeerConfig`.
  */
-export async function createRegtestPeer({
+export async function createRegtestPeer(options) {
+  let peer = await startPeer(options);
+  const { nodeId, address } = peer;
+  const methodNames = Object.keys(peer).filter((name) => typeof peer[name] === 'function');
+  return {
+    ...Object.fromEntries(methodNames.map((name) => [name, (argument) => peer[name](argument)])),
+    nodeId,
+    address,
+    /** A stopped peer lets go of LDK's objects, so that a test's hooks do not keep them alive. */
+    async stop() {
+      const stoppedPeer = peer;
+      peer = null;
+      await stoppedPeer?.stop();
+    },
+  };
+}
+
+async function startPeer({
   chain,
   name = 'peer',
   host = '127.0.0.1',
@@ -120,7 +137,7 @@ export async function createRegtestPeer({
     ...Object.fromEntries(stepMethods),
     nodeId,
     address: { nodeId, host, port: server.address().port },
-    graph: node.graph,
+    getGraph: () => node.graph,
     isConnected: sockets.isConnected,
     signCommitment: node.signCommitment,
     setOnline,

@@ -15,7 +15,7 @@ export async function createTestNetwork(
   const clock = createFakeClock();
   const wallets = [];
   const peers = [];
-  testContext.after(() => Promise.all([...wallets, ...peers].map((member) => member.stop())));
+  stopAfterTest(testContext, [wallets, peers]);
 
   async function addPeer(options) {
     peers.push(await createRegtestPeer({ chain, clock, name: `peer ${peers.length}`, ...options }));
@@ -97,4 +97,11 @@ export async function createTestNetwork(
           wallet.node.listChannels().every((channel) => channel.nextHtlcExpiryHeight === null),
       ),
   };
+}
+
+/** The test runner keeps every hook, so this one lets go of the nodes for the collector. */
+function stopAfterTest(testContext, groups) {
+  testContext.after(() =>
+    Promise.all(groups.flatMap((members) => members.splice(0)).map((member) => member.stop())),
+  );
 }

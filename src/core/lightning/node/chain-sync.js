@@ -44,9 +44,11 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
 
   async function runPass() {
     const { tip, feeEstimate, lastOnlineAtMs } = chain.store.getState();
+    // The server setting has just changed, and its first poll starts another pass.
+    if (tip === null) return;
     const savingsScript = await getSavingsScript();
     const watchList = await session.call('beginChainSync', { feeEstimate, savingsScript });
-    // A lagging server would undo confirmations, and LDK closes a channel that loses its funding.
+    // A lag of even one block can undo a confirmation, and LDK closes a channel that loses its funding.
     if (tip.height < (watchList.tip?.height ?? 0)) {
       throw new WalletError('CHAIN_NOT_SYNCED', `the server is behind, at height ${tip.height}`);
     }
