@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../dev/fixtures/credentials.js';
+import { pairFakeDevice } from '../../dev/fixtures/hardware-wallet.js';
+import { fundWallet } from '../../dev/fixtures/wallet.js';
+import { waitUntil } from '../../dev/wait-until.js';
 import { enterPin } from './support/enter-pin.js';
 import { press, renderApp } from './support/render-app.js';
 
@@ -68,6 +71,22 @@ test('an order that Spending cannot cover is paid on-chain, once', async () => {
   expect(sandbox.regtestChain.getTransaction(txid).outputs).toContainEqual(
     expect.objectContaining({ valueSat: 400_000 }),
   );
+});
+
+test('an order paid from a hardware wallet is not offered again', async () => {
+  const app = await openStorefront();
+  const { hardware, onchainWallets } = app.runtime;
+  await act(async () => {
+    const { id } = await pairFakeDevice({ hardware, hardwareSigner: app.services.hardwareSigner });
+    const wallet = await waitUntil(() => onchainWallets.store.getState().walletsById[id]);
+    await fundWallet(app, 900_000, { wallet });
+  });
+  await press(/^Flatpack Living/);
+  await press(/^From, /);
+  await press(/^Cold storage/, 'radio');
+  await press('Approve on device');
+  await press('Done');
+  expect(await screen.findByText('Payment on its way')).toBeOnTheScreen();
 });
 
 test('a message from a wrong origin opens nothing', async () => {

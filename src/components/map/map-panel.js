@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PAGE_MARGIN } from '../../lib/metrics.js';
+import { MIN_TARGET_SIZE, PAGE_MARGIN } from '../../lib/metrics.js';
 import { createThemedStyles } from '../../providers/theme.js';
 
 export const PANEL_RADIUS = 28;
@@ -39,7 +39,6 @@ export function MapPanel(props) {
           <Pressable
             role="button"
             aria-label={isExpanded ? 'Show the map' : 'Show the full list'}
-            hitSlop={{ top: 20 }}
             onPress={() => onExpandedChange(!isExpanded)}
             style={styles.handle}
           >
@@ -68,6 +67,12 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.08)',
   },
   header: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 4 },
-  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    height: MIN_TARGET_SIZE,
+    marginTop: -14,
+    paddingTop: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   grabber: { width: 38, height: 5, borderRadius: 3, backgroundColor: colors.border },
 }));

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { useTabInsets } from '../common/use-tab-insets.js';
 import { PANEL_RADIUS } from './map-panel.js';
 
 // The search field, the suggestions and two rows.
-const PANEL_PEEK_HEIGHT = 286;
+const PANEL_PEEK_HEIGHT = 292;
 const MIN_MAP_FRACTION = 0.44;
 // On a narrower phone, Mapbox's logo and the scale bar do not fit beside the data attribution.
 const MIN_SINGLE_ROW_WIDTH = 380;
@@ -16,7 +16,7 @@ const ATTRIBUTION_ROW_HEIGHT = 22;
  * in the middle of what is visible.
  */
 export function useMapLayout() {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const { top, bottom } = useTabInsets();
   return useMemo(() => {
     const collapsedTop = Math.max(height - bottom - PANEL_PEEK_HEIGHT, height * MIN_MAP_FRACTION);

@@ -85,7 +85,9 @@ export async function shopPurchase(phone) {
 export async function shopLoading(phone) {
   await phone.setUpWallet();
   await phone.run(({ services }) => {
-    services.nativeViews.Storefront = () => null;
+    services.nativeViews.Storefront = function PendingStorefront() {
+      return null;
+    };
   });
   await openGiftCards(phone);
   await phone.capture('storefront-loading');
