@@ -102,7 +102,7 @@ test('a changed certificate keeps the wallet offline until it is approved', asyn
 test('going back to the default server drops the pinned certificate', async () => {
   const { app, getSettings } = await openServerScreen(ELECTRUM_SETTINGS);
 
-  await press('Go back to the default server');
+  await press('Use the default server');
   await saveServer();
 
   expect(getSettings()).toMatchObject({

@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Eye from 'lucide-react-native/icons/eye';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -7,12 +6,12 @@ import { parseServerUrl } from '../../core/chain/server-url.js';
 import { getErrorText } from '../../lib/error-text/index.js';
 import { useServices, useSettings } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
-import { ListRow } from '../common/list-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { GlassField } from '../glass/glass-field.js';
 import { CertificateApproval } from './certificate-approval.js';
+import { ServerFacts } from './server-facts.js';
 import { TestResult } from './test-result.js';
 import { useServerChange } from './use-server-change.js';
 
@@ -77,7 +76,7 @@ export function ServerForm({ authorizeChange, onSaved, renderStatus, knownTip })
       )}
       {isIdle && savedUrl !== defaultServerUrl && (
         <GlassButton
-          label="Go back to the default server"
+          label="Use the default server"
           variant="plain"
           onPress={() => testAddress(defaultServerUrl)}
         />
@@ -102,6 +101,7 @@ export function ServerForm({ authorizeChange, onSaved, renderStatus, knownTip })
         onBlur={field.onBlur}
         onSubmitEditing={submitAddress}
         readOnly={change.isTesting}
+        selectTextOnFocus={field.value === savedUrl}
         inputMode="url"
         enterKeyHint="go"
         autoCapitalize="none"
@@ -113,11 +113,7 @@ export function ServerForm({ authorizeChange, onSaved, renderStatus, knownTip })
       {step.name === 'saved' && (
         <Notice role="alert" icon={CircleCheck} color="incoming" title="Server saved" />
       )}
-      <ListRow
-        icon={Eye}
-        title="What a server sees"
-        subtitle="Your bitcoin addresses and your IP address. It can’t spend your money. Holdfast uses only the one you choose, even when it is down."
-      />
+      <ServerFacts />
     </Screen>
   );
 }

@@ -36,11 +36,11 @@ export function ServerStatusCard() {
       <IconBadge icon={icon} color={color} size={52} />
       <View style={styles.texts}>
         <Text variant="row">{host}</Text>
+        <Text variant="caption" color={color}>
+          {label}
+        </Text>
         <Text variant="caption" color="muted">
-          <Text variant="caption" color={color}>
-            {label}
-          </Text>
-          {` · ${details.join(' · ')}`}
+          {details.join(' · ')}
         </Text>
       </View>
     </GlassCard>
@@ -49,5 +49,5 @@ export function ServerStatusCard() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 1 },
 });

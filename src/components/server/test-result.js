@@ -14,7 +14,7 @@ export function TestResult({ serverUrl, tip }) {
         icon={CircleCheck}
         color="incoming"
         title="This server works"
-        message={`It follows the right network and is at block ${formatNumber(tip.height)}.`}
+        message={`Right network, at block ${formatNumber(tip.height)}.`}
       />
       {parseServerUrl(serverUrl).protocol === 'electrum' && (
         <Notice message="Electrum servers have no exchange rates, so amounts show in sats only." />

@@ -33,6 +33,7 @@ export function createChainConnection({ services, settings }) {
   const backgroundRequests = new Set();
   let unsubscribeFunctions = [];
   let isStarted = false;
+  let wasInBackground = false;
   let pollTimer = null;
   let notificationTimer = null;
   let runningPoll = null;
@@ -146,6 +147,14 @@ export function createChainConnection({ services, settings }) {
     schedulePoll(POLL_INTERVAL_MS);
   }
 
+  // 'inactive' alone, as under a biometric prompt, does not interrupt the timer.
+  function handleAppState(state) {
+    if (state === 'background') wasInBackground = true;
+    if (state !== 'active' || !wasInBackground) return;
+    wasInBackground = false;
+    requestPoll('poll');
+  }
+
   function handleSettings(current, previous) {
     const isSameServer =
       current.serverUrl === previous.serverUrl &&
@@ -161,12 +170,13 @@ export function createChainConnection({ services, settings }) {
   function start() {
     if (isStarted) return;
     isStarted = true;
+    wasInBackground = appState.getState() === 'background';
     activeClient.open();
     if (isPollingAllowed()) requestPoll('poll');
     unsubscribeFunctions = [
       settings.store.subscribe(handleSettings),
       connectivity.subscribe(handleConnectivity),
-      appState.subscribe((state) => state === 'active' && requestPoll('poll')),
+      appState.subscribe(handleAppState),
     ];
   }
 

@@ -146,6 +146,17 @@ describe('polling', () => {
     assert.equal(urls.length, 1);
   });
 
+  test('does not poll for a system prompt that covered the app', async (context) => {
+    const { appState, urls } = await setUpConnection(context);
+    urls.length = 0;
+
+    appState.setState('inactive');
+    appState.setState('active');
+    await flushTasks();
+
+    assert.deepEqual(urls, []);
+  });
+
   test('polls in the background only while that is requested', async (context) => {
     const { appState, connection, events, advanceTime } = await setUpConnection(context);
     const release = connection.keepPollingInBackground();

@@ -111,6 +111,24 @@ describe('the request queue', () => {
     assert.equal(urls.length, 4);
   });
 
+  test('gives a body that has begun 60 seconds', async (context) => {
+    context.mock.timers.enable({ apis: ['setTimeout'] });
+    let signal;
+    const text = () => new Promise((resolve, reject) => signal.addEventListener('abort', reject));
+    const { client } = setUpClient({
+      intercept(url, forward, options) {
+        signal = options.signal;
+        return { ...createResponse({ status: 200 }), text };
+      },
+    });
+    const rejection = assert.rejects(client.getTip(), { code: 'SERVER_TIMEOUT' });
+
+    await advanceTime(context, 59_999);
+    assert.equal(signal.aborted, false);
+    await advanceTime(context, 1);
+    await rejection;
+  });
+
   test('follows no redirect', async () => {
     const { client } = setUpClient({
       intercept: (url, forward, { redirect }) =>

@@ -1,10 +1,8 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { RawTx } from '@scure/btc-signer';
 import * as v from 'valibot';
 
 import { MAX_AMOUNT_SAT } from '../constants.js';
+import { encodeTransaction, getTxid } from '../onchain/transaction-codec.js';
 import { createInvalidResponseError, hashSchema, hexSchema, uint32Schema } from './responses.js';
-import { hashRawTransaction } from './transaction-bytes.js';
 
 const amountSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_AMOUNT_SAT));
 
@@ -59,26 +57,15 @@ export const outputSpendSchema = v.variant('spent', [
 
 /** Serializes a transaction that Esplora described as JSON, and checks it against its txid. */
 export function serializeTransaction({ txid, version, locktime, vin, vout }) {
-  const segwitFlag = vin.some(({ witness }) => witness.length > 0);
-  const rawTransaction = {
-    // Some servers print the version as unsigned; the encoder takes it as signed.
-    version: version | 0,
-    segwitFlag,
-    inputs: vin.map((input) => ({
-      txid: hexToBytes(input.txid),
-      index: input.vout,
-      finalScriptSig: hexToBytes(input.scriptsig),
-      sequence: input.sequence,
-    })),
-    outputs: vout.map((output) => ({
-      amount: BigInt(output.value),
-      script: hexToBytes(output.scriptpubkey),
-    })),
-    witnesses: segwitFlag ? vin.map(({ witness }) => witness.map(hexToBytes)) : undefined,
+  const transaction = {
+    // Some servers print the version as signed.
+    version: version >>> 0,
     lockTime: locktime,
+    inputs: vin.map(({ scriptsig, ...input }) => ({ ...input, scriptSig: scriptsig })),
+    outputs: vout.map(({ scriptpubkey, value }) => ({ script: scriptpubkey, valueSat: value })),
   };
-  if (hashRawTransaction(rawTransaction) !== txid) {
+  if (getTxid(transaction) !== txid) {
     throw createInvalidResponseError('transaction fields do not hash to the stated txid');
   }
-  return bytesToHex(RawTx.encode(rawTransaction));
+  return encodeTransaction(transaction);
 }

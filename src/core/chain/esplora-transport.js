@@ -8,6 +8,7 @@ export const DEFAULT_ESPLORA_LIMITS = {
   maxCountPerWindow: 5,
   windowMs: 1000,
   timeoutMs: 15_000,
+  bodyTimeoutMs: 60_000,
   maxAttemptCount: 4,
   initialBackoffMs: 1000,
   maxBackoffMs: 30_000,
@@ -27,7 +28,7 @@ export function createEsploraTransport({ baseUrl, fetch, limits }) {
 
   async function fetchText(path, { method = 'GET', body }) {
     const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), limits.timeoutMs);
+    let timer = setTimeout(() => abortController.abort(), limits.timeoutMs);
     abortControllers.add(abortController);
     try {
       const response = await fetch(baseUrl + path, {
@@ -39,6 +40,9 @@ export function createEsploraTransport({ baseUrl, fetch, limits }) {
         signal: abortController.signal,
       });
       assertResponseLength(Number(response.headers.get('content-length')));
+      // A page of history can be megabytes, which takes a slow connection longer than timeoutMs.
+      clearTimeout(timer);
+      timer = setTimeout(() => abortController.abort(), limits.bodyTimeoutMs);
       const text = await response.text();
       assertResponseLength(text.length);
       const retryAfterMs = Number(response.headers.get('retry-after')) * 1000 || 0;
@@ -59,7 +63,7 @@ export function createEsploraTransport({ baseUrl, fetch, limits }) {
     if (cause instanceof WalletError) return cause;
     if (isClosed) return closedError;
     return isAborted
-      ? new WalletError('SERVER_TIMEOUT', `no response within timeoutMs ${limits.timeoutMs}`)
+      ? new WalletError('SERVER_TIMEOUT', 'the response exceeded timeoutMs or bodyTimeoutMs')
       : new WalletError('SERVER_UNREACHABLE', `fetch failed with ${cause?.name}`);
   }
 

@@ -1,5 +1,6 @@
 import { hasErrorCode, WalletError } from '../errors.js';
 import { getNetworkParameters } from '../networks.js';
+import { parseServerUrl } from './server-url.js';
 
 /** Two healthy servers can differ by a block or two for a moment. */
 const MAX_LAG_BLOCKS = 2;
@@ -43,9 +44,20 @@ export async function checkServer({ services, serverUrl, certificateFingerprint,
     assertServerIsCurrent(tip, knownTip);
     return tip;
   } catch (error) {
-    if (!hasErrorCode(error, 'BLOCK_NOT_FOUND', 'SERVER_RESPONSE_INVALID')) throw error;
-    throw new WalletError('SERVER_INCOMPATIBLE', error.message);
+    throw explainCheckError(error, serverUrl);
   } finally {
     client.close();
   }
+}
+
+/** On a server that has never worked, these failures usually mean a wrong address. */
+function explainCheckError(error, serverUrl) {
+  const isRefusedRoute = hasErrorCode(error, 'SERVER_FAILED') && error.details.status < 500;
+  if (isRefusedRoute || hasErrorCode(error, 'BLOCK_NOT_FOUND', 'SERVER_RESPONSE_INVALID')) {
+    return new WalletError('SERVER_INCOMPATIBLE', error.message);
+  }
+  if (!hasErrorCode(error, 'SERVER_UNREACHABLE')) return error;
+  return new WalletError(error.code, error.message, {
+    protocol: parseServerUrl(serverUrl).protocol,
+  });
 }

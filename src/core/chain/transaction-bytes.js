@@ -3,6 +3,7 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { RawTx } from '@scure/btc-signer';
 
 import { WalletError } from '../errors.js';
+import { decodeTransaction, getTxid } from '../onchain/transaction-codec.js';
 
 /** The double SHA-256 of `bytes` in display order, the form of txids and block hashes. */
 export function getDisplayHash(bytes) {
@@ -25,7 +26,7 @@ export function decodeRawTransaction(hex) {
 
 /** The txid of a serialized transaction. */
 export function getTransactionId(hex) {
-  return hashRawTransaction(decodeRawTransaction(hex));
+  return getTxid(decodeTransaction(hex));
 }
 
 /** The SHA-256 of an output script. Esplora indexes by it, and Electrum by its reverse. */
@@ -35,6 +36,5 @@ export function hashScript(script) {
 
 /** Whether a serialized transaction spends the output `vout` of `txid`. */
 export function hasInput(hex, { txid, vout }) {
-  const { inputs } = decodeRawTransaction(hex);
-  return inputs.some((input) => input.index === vout && bytesToHex(input.txid) === txid);
+  return decodeTransaction(hex).inputs.some((input) => input.txid === txid && input.vout === vout);
 }

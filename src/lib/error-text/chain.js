@@ -8,6 +8,11 @@ const REJECTION_MESSAGES = {
   chainTooLong: 'Too many earlier payments are still pending. Wait for one to confirm.',
 };
 
+const ADDRESS_ADVICE = {
+  esplora: 'Check the address and your connection. The server’s certificate can’t be self-signed.',
+  electrum: 'Check the address and your connection. The port must be the SSL one, often 50002.',
+};
+
 const quoteServer = (serverMessage) =>
   serverMessage ? ` The server said: “${serverMessage}”` : '';
 
@@ -16,10 +21,12 @@ export const chainErrorText = {
     title: 'No connection',
     message: 'Your phone is offline. Holdfast reconnects as soon as it can.',
   },
-  SERVER_UNREACHABLE: {
+  SERVER_UNREACHABLE: ({ protocol } = {}) => ({
     title: 'Can’t reach the server',
-    message: 'Check your connection, and that the server address is right and the server is on.',
-  },
+    message:
+      ADDRESS_ADVICE[protocol] ??
+      'Check your connection. If you run the server, check that it is on.',
+  }),
   SERVER_TIMEOUT: {
     title: 'The server took too long',
     message: 'It did not answer in time. Try again in a moment.',
