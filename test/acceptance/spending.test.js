@@ -67,6 +67,17 @@ test('a pasted node address is approved as the clean one', async () => {
   ]);
 });
 
+test('a scanned node address fills the field', async () => {
+  const { services } = await renderApp({ wallet: {} });
+  navigate('/spending/approve-peer');
+  await press('Scan');
+
+  await waitFor(() => {
+    services.camera.scan(`${PEER_ID}@192.0.2.9:9735`);
+    expect(screen.getByLabelText('Node address')).toHaveDisplayValue(`${PEER_ID}@192.0.2.9:9735`);
+  });
+});
+
 test('a node address without a host names what is missing', async () => {
   await renderApp({ wallet: {} });
   navigate('/spending/approve-peer');

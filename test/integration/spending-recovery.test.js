@@ -157,6 +157,44 @@ test('importing a backup file finds an inbound channel and contacts no peer', as
   assert.deepEqual(wallet.fakeLightning.contactedNodeIds, []);
 });
 
+test('consent for a channel also frees its peer from the backup file for a new transfer', async (context) => {
+  const wallet = await startRestoredWallet(context);
+  await wallet.lightning.importBackupData({
+    version: 1,
+    channels: [],
+    peers: [PEER],
+    payments: [],
+  });
+
+  await approveRecovery(wallet);
+
+  assert.equal((await wallet.openChannel(50_000, PEER)).peerNodeId, PEER.nodeId);
+});
+
+test("a stranger's copy of a recovery tag is no channel", async (context) => {
+  const wallet = await startSpendingWallet(context, { coinAmountsSat: [500_000] });
+  const { fundingTxid } = await wallet.openChannel(100_000);
+  const { script } = await wallet.runtime.hotWallet.getReceiveAddress();
+  const { outputs } = wallet.regtestChain.getTransaction(fundingTxid);
+
+  wallet.regtestChain.fundOutputs([...outputs, { script, valueSat: 1000 }]);
+  await wallet.mineBlocks(1);
+  await wallet.lightning.checkRecovery();
+
+  assert.deepEqual(wallet.getSpending().recovery.channels, []);
+});
+
+test('corrupt recovery data does not keep the node from running', async (context) => {
+  const wallet = await startRestoredWallet(context);
+  const { database } = wallet.services;
+  const rows = await database.list('spending/');
+
+  await wallet.restart(() => database.commit(rows.map(({ key }) => ({ key, value: '{' }))));
+  await wallet.lightning.waitUntilReady();
+
+  await wallet.refreshUntil(() => getLostChannel(wallet)?.stage === 'open');
+});
+
 test('storage copied to another phone brings neither a balance nor consent', async (context) => {
   const wallet = await startRestoredWallet(context);
   wallet.fakeLightning.addChannel({ ...INBOUND_CHANNEL, peer: OTHER_PEER });

@@ -6,10 +6,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { MAX_TOTAL_CAPACITY_SAT, MIN_CHANNEL_SAT } from '../../core/lightning/limits.js';
 import { getMinTransferSat } from '../../core/lightning/transfer-quote.js';
-import { useIsOffline } from '../../providers/application.js';
+import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useHotWalletRecord } from '../backup/use-hot-wallet-record.js';
 import { AmountEntry } from '../common/amount-entry.js';
@@ -51,6 +52,10 @@ function useObstacle() {
   const { limits, limitsError } = useTransferDraft();
   const isBackedUp = useHotWalletRecord()?.backedUp;
   const isOffline = useIsOffline();
+  const isScanning = useStore(
+    useRuntime().hotWallet.store,
+    ({ scan }) => scan.status !== 'complete',
+  );
   const unavailableError = useSpending((state) => state.unavailableError);
   const describe = (icon, title, message, children) => (
     <StatusView icon={icon} color="lightning" title={title} message={message}>
@@ -69,6 +74,10 @@ function useObstacle() {
     };
   }
   if (isOffline) return { content: describe(WifiOff, 'Offline', 'A transfer needs a connection.') };
+  if (isScanning) {
+    const message = 'You can transfer once Holdfast has found all your coins and channels.';
+    return { content: <StatusView isBusy title="Still restoring" message={message} /> };
+  }
   if (limitsError) return { content: <ErrorState error={limitsError} /> };
   if (!limits) return { content: <StatusView isBusy /> };
   if (limits.remainingCapacitySat < MIN_CHANNEL_SAT) {

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { MAX_AMOUNT_SAT } from '../constants.js';
 import { WalletError } from '../errors.js';
-import { decodeRecord, encodeRecord } from '../storage/records.js';
+import { encodeRecord } from '../storage/records.js';
 import { MAX_DESCRIPTION_BYTES } from './limits.js';
 import { createPaymentRecord } from './payment-history.js';
+import { readRebuildableRecord } from './rebuildable-record.js';
 import { createChannelLocator } from './recovery/recovery-state.js';
 
 const FORMAT_VERSION = 1;
@@ -66,10 +67,7 @@ export function buildBackupData({ channels, peers, activities }) {
     version: FORMAT_VERSION,
     channels: sortBy(channels.map(createChannelLocator), 'fundingTxid'),
     peers: sortBy([...peersById.values()], 'nodeId'),
-    payments: sortBy(
-      activities.filter(({ status }) => status === 'confirmed').map(createPaymentRecord),
-      'paymentHash',
-    ),
+    payments: activities.filter(({ status }) => status === 'confirmed').map(createPaymentRecord),
   };
 }
 
@@ -84,7 +82,7 @@ export function validateBackupData(data) {
 }
 
 export async function readImportedPayments(database) {
-  return decodeRecord(FORMAT_VERSION, await database.get(IMPORTED_PAYMENTS_KEY)) ?? [];
+  return (await readRebuildableRecord(database, IMPORTED_PAYMENTS_KEY, FORMAT_VERSION)) ?? [];
 }
 
 export async function addImportedPayments(database, payments) {

@@ -44,9 +44,9 @@ export function isHeldBySavings(item, channel, savings) {
 
 /**
  * The `previousItems` that the node no longer lists in `items` because their funds were paid to
- * Savings. They count until the on-chain wallet has synced after `nowMs`.
+ * Savings. They still count while the on-chain wallet has not seen that payment.
  */
-export function listDepartedItems({ previousItems, items, channels, nowMs }) {
+export function listDepartedItems({ previousItems, items, channels }) {
   const isStillListed = (previousItem) =>
     items.some(({ channelId }) => channelId === previousItem.channelId);
   return previousItems
@@ -58,7 +58,6 @@ export function listDepartedItems({ previousItems, items, channels, nowMs }) {
         ...item,
         kind: item.kind === 'channel' ? 'closing' : item.kind,
         savingsTxids: [...item.savingsTxids, ...closingTxids],
-        departedAtMs: nowMs,
       };
     })
     .filter(({ savingsTxids }) => savingsTxids.length > 0);

@@ -13,9 +13,9 @@ import { listWipeBlockers } from './wipe-blockers.js';
  * Spending: the Lightning node as the wallet uses it. At every moment the wallet's total is the
  * on-chain wallet's `balanceSat` plus this store's. Start it after `hotWallet`.
  */
-export function createLightningService({ services, registry, vault, chain, hotWallet, labels }) {
-  const { database, clock, notifications, appState } = services;
-  const state = createSpendingState({ database, clock, hotWallet });
+export function createLightningService({ services, registry, vault, chain, hotWallet }) {
+  const { database, notifications, appState } = services;
+  const state = createSpendingState({ database, hotWallet });
   const { store } = state;
   const emitter = createEmitter();
   const transfersByQuote = new WeakMap();
@@ -44,7 +44,7 @@ export function createLightningService({ services, registry, vault, chain, hotWa
     state.publish(describeUnavailability('LIGHTNING_UNAVAILABLE'));
   }
 
-  /** Resolves once the node exists and the payment history is loaded, whether or not it runs. */
+  /** Resolves once the node exists, whether or not it runs. */
   async function getSession() {
     if (isStopped) throw new WalletError('LIGHTNING_UNAVAILABLE', 'the service is stopped');
     sessionOpening ??= openSession().catch((error) => {
@@ -55,9 +55,8 @@ export function createLightningService({ services, registry, vault, chain, hotWa
   }
 
   async function openSession() {
-    const dependencies = { services, registry, vault, chain, hotWallet, labels, state, emitter };
-    session ??= await openNodeSession({ ...dependencies, waitUntilReady });
-    await session.loadHistory();
+    const dependencies = { services, registry, vault, chain, hotWallet, state, emitter };
+    session = await openNodeSession({ ...dependencies, waitUntilReady });
     return session;
   }
 
@@ -65,7 +64,8 @@ export function createLightningService({ services, registry, vault, chain, hotWa
   async function restartNode() {
     try {
       await getSession();
-      if (!isStopped) await session.startNode();
+      // The history shows before the node is ready, and even if it never is.
+      if (!isStopped) await Promise.all([session.startNode(), session.waitForHistory()]);
     } catch (error) {
       state.publish(describeUnavailability(error.code ?? 'LIGHTNING_UNAVAILABLE'));
     }
@@ -101,6 +101,7 @@ export function createLightningService({ services, registry, vault, chain, hotWa
 
   /** Resolves when the node is ready, and rejects with the reason when it is unavailable. */
   function waitUntilReady() {
+    session?.readNodeState();
     return new Promise((resolve, reject) => {
       const settle = ({ status, unavailableError }) => {
         if (status === 'starting') return;
@@ -137,9 +138,12 @@ export function createLightningService({ services, registry, vault, chain, hotWa
     if (previous?.status === 'confirmed' && previous.direction === 'out') {
       throw new WalletError('INVOICE_ALREADY_PAID', `payment ${paymentHash} has succeeded`);
     }
-    const payment = await node.pay({ invoice, amountMsat, maxFeeMsat });
+    // After ENGINE_INTERRUPTED the store must not say 'ready' until the outcome is in it.
+    const payment = await node
+      .pay({ invoice, amountMsat, maxFeeMsat })
+      .finally(session.readNodeState);
     await session.waitForPaymentEvents();
-    state.history.addPayments([payment]);
+    state.history.addPayment(payment);
     state.publish();
     return state.history.getActivity(paymentHash);
   }
@@ -174,7 +178,8 @@ export function createLightningService({ services, registry, vault, chain, hotWa
   }
 
   async function exportBackupData() {
-    const { recovery } = await getSession();
+    const { recovery, waitForHistory } = await getSession();
+    await waitForHistory();
     const { channels, peers } = listRecoverableRecords(state.getSummary());
     return buildBackupData({
       channels: [...channels, ...recovery.getLostChannels().filter(({ isFinal }) => !isFinal)],
@@ -188,7 +193,7 @@ export function createLightningService({ services, registry, vault, chain, hotWa
     const { channels, peers, payments } = validateBackupData(data);
     const { recovery } = await getSession();
     await addImportedPayments(database, payments);
-    state.history.addPayments(payments);
+    await state.history.loadPayments({ importedPayments: payments });
     state.publish();
     await recovery.addRecords({ channels, peers });
   }

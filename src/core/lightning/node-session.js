@@ -1,8 +1,8 @@
 import { createSeedSigner } from '../onchain/seed-signer.js';
-import { sanitizeNote } from '../payments/untrusted-text.js';
 import { createSerialQueue } from '../scheduling.js';
 import { readImportedPayments } from './backup-data.js';
 import { createChannelFunding } from './channel-funding.js';
+import { createCoalescedTask } from './coalesced-task.js';
 import { loadRecovery } from './recovery/recovery.js';
 import { createReminderScheduler } from './reminders.js';
 
@@ -11,7 +11,7 @@ import { createReminderScheduler } from './reminders.js';
  * keeps `state` current with what the node reports.
  */
 export async function openNodeSession(dependencies) {
-  const { services, registry, vault, chain, hotWallet, labels, state, emitter } = dependencies;
+  const { services, registry, vault, chain, hotWallet, state, emitter } = dependencies;
   const { network, database, clock } = services;
   const { installationId, keys } = await vault.getEngineSecrets();
   const getSavingsScript = async () =>
@@ -57,31 +57,31 @@ export async function openNodeSession(dependencies) {
   // Payment updates are applied in order, so a slow read never overwrites a newer event.
   const enqueueUpdate = createSerialQueue();
   let nodeStatus = 'stopped';
+  let isHistoryLoaded = false;
   let isStopped = false;
 
-  function updateHistory(readPayments, changes) {
-    return enqueueUpdate(async () => {
-      const payments = await readPayments();
-      if (isStopped) return;
-      state.history.setPayments(payments);
-      state.publish(changes?.());
-      state.saveSummary();
-    });
+  function saveAndPublish(changes) {
+    if (isStopped) return;
+    state.publish(changes);
+    state.saveSummary();
   }
 
-  async function loadHistory() {
-    await updateHistory(() => node.listPayments());
-    state.history.addPayments(await readImportedPayments(database));
-    state.publish();
+  function loadHistory() {
+    return enqueueUpdate(async () => {
+      await state.history.loadPayments({
+        nodePayments: await node.listPayments(),
+        importedPayments: await readImportedPayments(database),
+      });
+      isHistoryLoaded = true;
+      saveAndPublish();
+    });
   }
 
   /** An event can be lost in a crash, so 'ready' is reported only with the stored payments. */
   async function handleReady() {
     try {
-      await updateHistory(
-        () => node.listPayments(),
-        () => (nodeStatus === 'ready' ? { status: 'ready', unavailableError: null } : {}),
-      );
+      await loadHistory();
+      if (nodeStatus === 'ready') saveAndPublish({ status: 'ready', unavailableError: null });
     } catch (error) {
       nodeStatus = 'unavailable';
       state.publish(describeUnavailability(error.code ?? 'ENGINE_STORAGE_FAILED'));
@@ -89,45 +89,46 @@ export async function openNodeSession(dependencies) {
     runMaintenance();
   }
 
-  function handleStateChange() {
+  const savingsCatchUp = createCoalescedTask(async () => {
+    const { departedItems } = state.getSummary();
+    if (departedItems.length === 0) return;
+    await hotWallet.sync({ isFull: true });
+    if (hotWallet.store.getState().errorCode === null) state.removeDepartedItems(departedItems);
+  });
+
+  function readNodeState() {
+    if (isStopped) return;
     const { status, unavailableCode, routing, blockHeight } = node.getState();
     const hasStatusChanged = status !== nodeStatus;
-    const { savingsTxids, departedItems } = state.getSummary();
     nodeStatus = status;
 
     if (status === 'unavailable') {
       state.publish(describeUnavailability(unavailableCode));
       if (hasStatusChanged) recovery.check();
     } else if (status === 'ready') {
+      const savingsTxidCount = state.getSummary().savingsTxids.length;
       state.recordNodeState(node);
-      state.publish({ routing, blockHeight });
-      state.saveSummary();
+      saveAndPublish({ routing, blockHeight });
       reminders.update();
+      if (state.getSummary().savingsTxids.length > savingsTxidCount) hotWallet.sync();
       if (hasStatusChanged) handleReady();
     } else {
       state.publish({ status: 'starting', unavailableError: null, routing });
     }
-
-    const summary = state.getSummary();
-    const isSavingsBehind =
-      summary.savingsTxids.length > savingsTxids.length ||
-      summary.departedItems.length > departedItems.length;
-    if (isSavingsBehind) hotWallet.sync();
   }
 
-  async function handlePaymentEvent({ type, payment }) {
-    const { paymentHash } = payment;
-    await updateHistory(() => [payment]);
-    if (isStopped || type === 'paymentPending') return;
-    emitter.emit({ type, paymentHash, activity: state.history.getActivity(paymentHash) });
-
-    const note = type === 'paymentReceived' && sanitizeNote(payment.description ?? '');
-    // Without its label the activity still shows the invoice's description.
-    if (note) await labels.mergeLabels([[`payment:${paymentHash}`, { note }]]).catch(() => {});
+  function handlePaymentEvent({ type, payment }) {
+    return enqueueUpdate(() => {
+      const { paymentHash } = payment;
+      state.history.setPayment(payment);
+      saveAndPublish();
+      if (isStopped || type === 'paymentPending') return;
+      emitter.emit({ type, paymentHash, activity: state.history.getActivity(paymentHash) });
+    });
   }
 
   const unsubscribe = node.onEvent((event) => {
-    handleStateChange();
+    readNodeState();
     if (event.payment) handlePaymentEvent(event);
     if (event.channel) emitter.emit({ type: event.type, channelId: event.channel.id });
   });
@@ -135,7 +136,12 @@ export async function openNodeSession(dependencies) {
   /** Continues whatever waits for the chain. Never rejects. */
   async function runMaintenance() {
     if (isStopped) return;
-    await Promise.all([funding.settleReservations(), recovery.check(), reminders.update()]);
+    await Promise.all([
+      funding.settleReservations(),
+      recovery.check(),
+      reminders.update(),
+      savingsCatchUp.run(),
+    ]);
   }
 
   return {
@@ -143,12 +149,13 @@ export async function openNodeSession(dependencies) {
     funding,
     recovery,
     reminders,
-    loadHistory,
+    readNodeState,
     runMaintenance,
+    waitForHistory: () => (isHistoryLoaded ? Promise.resolve() : loadHistory()),
     waitForPaymentEvents: () => enqueueUpdate(() => {}),
     async startNode() {
       await node.start();
-      if (!isStopped) handleStateChange();
+      readNodeState();
     },
     async stop() {
       isStopped = true;

@@ -1,4 +1,5 @@
 import { HOT_WALLET_ID } from '../constants.js';
+import { forEachInSteps, runInSlices } from '../onchain/steps.js';
 import { MSAT_PER_SAT, roundUpToSat } from '../payments/lightning-amounts.js';
 
 const STATUSES = { pending: 'pending', succeeded: 'confirmed', failed: 'failed' };
@@ -6,32 +7,46 @@ const STATUSES = { pending: 'pending', succeeded: 'confirmed', failed: 'failed' 
 /** The activities of the node's payments and of payments imported from a backup file. */
 export function createPaymentHistory() {
   const activitiesByHash = new Map();
+  const changedHashes = new Set();
   let activities = [];
 
-  function setActivities(updatedActivities) {
-    let hasChanged = false;
-    for (const activity of updatedActivities) {
-      if (isSameActivity(activitiesByHash.get(activity.txidOrHash), activity)) continue;
-      activitiesByHash.set(activity.txidOrHash, activity);
-      hasChanged = true;
+  function setPayment(payment) {
+    const activity = createActivity(payment);
+    if (isSameActivity(activitiesByHash.get(payment.paymentHash), activity)) return;
+    activitiesByHash.set(payment.paymentHash, activity);
+    changedHashes.add(payment.paymentHash);
+  }
+
+  /** Adds only an unknown payment: the node's own record wins. */
+  function addPayment(payment) {
+    if (!activitiesByHash.has(payment.paymentHash)) setPayment(payment);
+  }
+
+  /** Newest first. The array and each activity keep their identity until they change. */
+  function listActivities() {
+    if (changedHashes.size > 0) {
+      activities = mergeNewestFirst(
+        activities.filter(({ txidOrHash }) => !changedHashes.has(txidOrHash)),
+        [...changedHashes].map((hash) => activitiesByHash.get(hash)).sort(compareNewestFirst),
+      );
+      changedHashes.clear();
     }
-    if (!hasChanged) return;
-    // The previous order is nearly right already, which keeps the sort close to linear.
-    activities = [...activitiesByHash.values()].reverse().sort(compareNewestFirst);
+    return activities;
   }
 
   return {
-    /** Newest first. The array and each activity keep their identity until they change. */
-    listActivities: () => activities,
+    setPayment,
+    addPayment,
+    listActivities,
     getActivity: (paymentHash) => activitiesByHash.get(paymentHash) ?? null,
-    setPayments: (payments) => setActivities(payments.map(createActivity).reverse()),
-    /** Adds only unknown payments: the node's own record of a payment wins. */
-    addPayments(payments) {
-      const newPayments = payments.filter(({ paymentHash }) => !activitiesByHash.has(paymentHash));
-      setActivities(newPayments.map(createActivity).reverse());
+    /** Takes whole lists, yielding to the event loop on the way. */
+    async loadPayments({ nodePayments = [], importedPayments = [] }) {
+      await runInSlices(forEachInSteps(nodePayments, setPayment));
+      await runInSlices(forEachInSteps(importedPayments, addPayment));
     },
     clear() {
       activitiesByHash.clear();
+      changedHashes.clear();
       activities = [];
     },
   };
@@ -47,7 +62,7 @@ export function createPaymentRecord(activity) {
     feeMsat: activity.feeMsat,
     description: activity.description,
     failureCode: activity.failureCode,
-    createdAtMs: Date.parse(activity.createdAt),
+    createdAtMs: activity.createdAtMs,
   };
 }
 
@@ -67,6 +82,7 @@ function createActivity(payment) {
     createdAt: new Date(payment.createdAtMs).toISOString(),
     feeRate: null,
     replacesId: null,
+    createdAtMs: payment.createdAtMs,
     amountMsat,
     feeMsat,
     description: description ?? '',
@@ -80,7 +96,19 @@ function isSameActivity(previous, next) {
   return previous !== undefined && Object.keys(next).every((key) => previous[key] === next[key]);
 }
 
+// The hash breaks ties, so that the order is the same in every run.
 function compareNewestFirst(first, second) {
-  if (first.createdAt === second.createdAt) return 0;
-  return first.createdAt < second.createdAt ? 1 : -1;
+  return second.createdAtMs - first.createdAtMs || (first.txidOrHash < second.txidOrHash ? -1 : 1);
+}
+
+function mergeNewestFirst(first, second) {
+  const merged = [];
+  let firstIndex = 0;
+  for (const activity of second) {
+    while (firstIndex < first.length && compareNewestFirst(first[firstIndex], activity) < 0) {
+      merged.push(first[firstIndex++]);
+    }
+    merged.push(activity);
+  }
+  return merged.concat(first.slice(firstIndex));
 }

@@ -34,7 +34,7 @@ const INITIAL_STATE = {
 };
 
 /** Derives the Spending store from the node's last report, the recovery and the on-chain wallet. */
-export function createSpendingState({ database, clock, hotWallet }) {
+export function createSpendingState({ database, hotWallet }) {
   const store = createStore(() => INITIAL_STATE);
   const history = createPaymentHistory();
   const savings = createSavingsView(hotWallet);
@@ -60,9 +60,8 @@ export function createSpendingState({ database, clock, hotWallet }) {
   });
 
   async function load() {
-    // The summary is a cache: the node's first report replaces an unreadable one.
-    summary = await readSummary(database).catch(() => EMPTY_SUMMARY);
-    history.addPayments(summary.recentPayments);
+    summary = await readSummary(database);
+    summary.recentPayments.forEach(history.addPayment);
     publish();
   }
 
@@ -82,7 +81,6 @@ export function createSpendingState({ database, clock, hotWallet }) {
       previousItems: summary.balances.items,
       items: balances.items,
       channels,
-      nowMs: clock.now(),
     });
     const savingsTxids = balances.items.flatMap((item) => item.savingsTxids);
     summary = {
@@ -90,24 +88,25 @@ export function createSpendingState({ database, clock, hotWallet }) {
       nodeId: node.getState().nodeId,
       channels,
       balances,
-      departedItems: [...summary.departedItems.filter(isAwaitingSavings), ...departedItems],
+      departedItems: [...summary.departedItems, ...departedItems].filter(
+        (item) => !isHeldBySavings(item, null, savings),
+      ),
       peers: node.listPeers(),
       savingsTxids: [...new Set([...summary.savingsTxids, ...savingsTxids])],
     };
   }
 
-  function isAwaitingSavings({ departedAtMs }) {
-    return (hotWallet.store.getState().lastSyncedAtMs ?? 0) <= departedAtMs;
+  /** Stops counting `items`, after a full sync of Savings has had its chance to find them. */
+  function removeDepartedItems(items) {
+    const departedItems = summary.departedItems.filter((item) => !items.includes(item));
+    summary = { ...summary, departedItems };
+    publish();
   }
 
   function publish(changes = {}) {
     const { channels, balances } = summary;
     const { view, items: recoveryItems, transfers } = describeRecovery(recovery, channels);
-    const items = [
-      ...balances.items,
-      ...summary.departedItems.filter(isAwaitingSavings),
-      ...recoveryItems,
-    ];
+    const items = [...balances.items, ...summary.departedItems, ...recoveryItems];
     const breakdown = computeBalanceBreakdown({ items, channels, savings });
     const getClosingSat = (channel) =>
       items
@@ -150,6 +149,7 @@ export function createSpendingState({ database, clock, hotWallet }) {
     load,
     bindInstallation,
     recordNodeState,
+    removeDepartedItems,
     publish,
     getSummary: () => summary,
     setRecovery(updatedRecovery) {

@@ -1,4 +1,5 @@
-import { decodeRecord, encodeRecord } from '../storage/records.js';
+import { encodeRecord } from '../storage/records.js';
+import { readRebuildableRecord } from './rebuildable-record.js';
 
 const STORAGE_KEY = 'spending/summary';
 const FORMAT_VERSION = 1;
@@ -19,7 +20,7 @@ export const EMPTY_SUMMARY = Object.freeze({
 });
 
 export async function readSummary(database) {
-  return decodeRecord(FORMAT_VERSION, await database.get(STORAGE_KEY)) ?? EMPTY_SUMMARY;
+  return (await readRebuildableRecord(database, STORAGE_KEY, FORMAT_VERSION)) ?? EMPTY_SUMMARY;
 }
 
 export function writeSummary(database, summary) {

@@ -126,6 +126,9 @@ export async function node(phone) {
   await phone.capture('node');
   await phone.press('Approve a peer');
   await phone.capture('approve-peer');
+  await phone.press('Scan');
+  await phone.capture('approve-peer-scan');
+  await phone.press('Scan');
   await phone.fill('Node address', PEER_URI);
   await phone.press('Approve');
   await phone.waitForText('Connected');

@@ -12,9 +12,10 @@ const COMMITMENT_SEQUENCE_BYTE = 0x80;
 
 /** The locators of the channels that the on-chain wallet's `transactions` funded. */
 export function findTaggedChannels({ transactions, recoveryTagKey }) {
-  return transactions.filter(isLiveTransaction).flatMap(({ txid, outputs }) => {
+  return transactions.filter(isLiveTransaction).flatMap(({ txid, outputs, isOwnFunded }) => {
     const tagOutput = outputs.find(({ script }) => hasRecoveryTagForm(script));
-    if (!tagOutput) return [];
+    // Anyone can copy a tag and its funding script into a payment to the wallet.
+    if (!tagOutput || !isOwnFunded) return [];
     return outputs.flatMap(({ script: fundingScript, valueSat }, fundingVout) => {
       if (!fundingScript.startsWith(P2WSH_PREFIX)) return [];
       const peer = decodeRecoveryTag({ recoveryTagKey, fundingScript, script: tagOutput.script });

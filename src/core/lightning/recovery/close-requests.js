@@ -17,6 +17,7 @@ export function createCloseRequests({ services, node, update, getLostChannels, g
     for (const { nodeId, host, port } of addresses) {
       try {
         await node.requestChannelClose({ peer: { nodeId, host, port }, channelId });
+        await update((recovery) => ({ ...recovery, peerContactAtMs: clock.now() }));
         return { requestedAtMs: clock.now(), errorCode: null };
       } catch (error) {
         if (!hasErrorCode(error, 'PEER_UNREACHABLE')) throw error;
@@ -36,7 +37,6 @@ export function createCloseRequests({ services, node, update, getLostChannels, g
       return;
     }
 
-    await update((recovery) => ({ ...recovery, peerContactAtMs: clock.now() }));
     for (const { id, peer } of channels) {
       const outcome = await requestClose(peer, id);
       await update((recovery) => updateChannels(recovery, (entry) => entry.id === id, outcome));

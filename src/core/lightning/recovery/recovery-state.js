@@ -1,5 +1,6 @@
-import { decodeRecord, encodeRecord } from '../../storage/records.js';
+import { encodeRecord } from '../../storage/records.js';
 import { deriveChannelId } from '../channel-id.js';
+import { readRebuildableRecord } from '../rebuildable-record.js';
 
 const STORAGE_KEY = 'spending/recovery';
 const FORMAT_VERSION = 1;
@@ -27,7 +28,8 @@ export const EMPTY_RECOVERY = Object.freeze({
 
 /** Consent belongs to one installation: a copy on another phone keeps the channels without it. */
 export async function readRecovery(database, installationId) {
-  const recovery = decodeRecord(FORMAT_VERSION, await database.get(STORAGE_KEY)) ?? EMPTY_RECOVERY;
+  const recovery =
+    (await readRebuildableRecord(database, STORAGE_KEY, FORMAT_VERSION)) ?? EMPTY_RECOVERY;
   if (recovery.installationId === installationId) return recovery;
   return addPeers(
     addChannels({ ...EMPTY_RECOVERY, installationId }, recovery.channels),

@@ -1,10 +1,10 @@
 import { HOT_WALLET_ID } from '../../constants.js';
-import { hasErrorCode, WalletError } from '../../errors.js';
+import { WalletError } from '../../errors.js';
 import { createSerialQueue } from '../../scheduling.js';
 import { createCoalescedTask } from '../coalesced-task.js';
-import { buildStaticOutputSweep, listStaticOutputScripts } from '../static-outputs.js';
-import { inspectChannel } from './channel-inspection.js';
+import { listStaticOutputScripts } from '../static-outputs.js';
 import { findClosedChannels, findTaggedChannels } from './channel-search.js';
+import { createChannelSweeper } from './channel-sweep.js';
 import { createCloseRequests } from './close-requests.js';
 import {
   addChannels,
@@ -25,14 +25,13 @@ const CLOSE_WATCH_DURATION_MS = 7 * DAY_MS;
  * only the chain server; a peer is contacted only after `approveRecovery` or `recoverFromPeer`.
  */
 export async function loadRecovery(dependencies) {
-  const { services, registry, chain, hotWallet, node, keys, state, getSavingsScript } =
-    dependencies;
+  const { services, registry, chain, hotWallet, node, keys, state } = dependencies;
   const { database, clock } = services;
   const enqueueWrite = createSerialQueue();
   let recovery = await readRecovery(database, dependencies.installationId);
   let staticScripts = null;
   let searchedActivities = null;
-  let searchedTipHash = null;
+  let checkedTipHash = null;
   let isSearchForced = false;
   let isStopped = false;
 
@@ -60,6 +59,7 @@ export async function loadRecovery(dependencies) {
     return update((current) => addChannels(current, lostChannels));
   }
 
+  const advanceChannel = createChannelSweeper({ ...dependencies, getStaticScripts, updateChannel });
   const closeRequests = createCloseRequests({
     services,
     node,
@@ -78,64 +78,22 @@ export async function loadRecovery(dependencies) {
     searchedActivities = activities;
   }
 
-  function isOutputSearchDue(tipHash) {
+  function isOutputSearchDue(isNewTip) {
     if (isSearchForced) return true;
     const { outputSearchAtMs, peerContactAtMs } = recovery;
     const isWithin = (timeMs, durationMs) =>
       timeMs !== null && Math.abs(clock.now() - timeMs) < durationMs;
-    if (isWithin(peerContactAtMs, CLOSE_WATCH_DURATION_MS)) return tipHash !== searchedTipHash;
+    if (isWithin(peerContactAtMs, CLOSE_WATCH_DURATION_MS)) return isNewTip;
     // A peer can close a channel that it opened at any time, so a restored wallet keeps looking.
     return isRestored() && !isWithin(outputSearchAtMs, DAY_MS);
-  }
-
-  async function sweepOutput(channel, output) {
-    const { feeEstimate } = chain.store.getState();
-    if (feeEstimate === null) return;
-    const sweep = await buildSweep(output, feeEstimate.hourSatVb);
-    if (sweep === null) return updateChannel(channel, { stage: 'uneconomical' });
-    const savingsTxids = [...new Set([...channel.savingsTxids, sweep.txid])];
-    await updateChannel(channel, { savingsTxids });
-    await chain.client.broadcastTransaction(sweep.transactionHex);
-    await hotWallet.addTransaction(sweep.transactionHex);
-    await updateChannel(channel, { stage: 'sweeping' });
-  }
-
-  /** Returns null while the fee would take more than the user receives. */
-  async function buildSweep(output, feeRateSatVb) {
-    const destinationScript = await getSavingsScript();
-    try {
-      const outputs = [output];
-      const sweep = buildStaticOutputSweep({ keys, outputs, destinationScript, feeRateSatVb });
-      return sweep.feeSat > sweep.amountSat ? null : sweep;
-    } catch (error) {
-      if (hasErrorCode(error, 'SWEEP_UNECONOMICAL')) return null;
-      throw error;
-    }
-  }
-
-  async function advanceChannel(channel) {
-    const { progress, sweepableOutput } = await inspectChannel({
-      channel,
-      chain,
-      staticScripts: getStaticScripts(),
-      savingsTransactions: await hotWallet.listTransactions(),
-    });
-    // The channel stops counting when it is final, so Savings must have its sweep by then.
-    if (progress.isFinal && progress.amountSat > 0) await hotWallet.sync();
-    const isStillUneconomical = sweepableOutput !== null && channel.stage === 'uneconomical';
-    if (!isStillUneconomical) await updateChannel(channel, progress);
-    if (sweepableOutput) await sweepOutput(channel, sweepableOutput);
   }
 
   // Another phone may need the fee reserve for as long as one of its channels can stay open.
   async function releaseAnchorReserve() {
     const channels = getLostChannels().filter(({ stage }) => stage !== 'unfunded');
     const isAbandoned = ({ isApproved, isFinal }) => isApproved || isFinal;
-    if (
-      !channels.every(isAbandoned) ||
-      channels.every(({ isReserveReleased }) => isReserveReleased)
-    )
-      return;
+    const isReleased = channels.every(({ isReserveReleased }) => isReserveReleased);
+    if (isReleased || !channels.every(isAbandoned)) return;
     await node.releaseAnchorReserve();
     for (const channel of channels) await updateChannel(channel, { isReserveReleased: true });
   }
@@ -148,18 +106,20 @@ export async function loadRecovery(dependencies) {
     if (isStopped || isNodeStarting || !isScanComplete || status !== 'online') return;
 
     await searchHistory();
-    const isSearching = isOutputSearchDue(tip.hash);
+    const isNewTip = tip.hash !== checkedTipHash;
+    const isSearching = isOutputSearchDue(isNewTip);
+    isSearchForced = false;
     if (isSearching) {
       const options = { chainClient: chain.client, staticScripts: getStaticScripts() };
       await addLostChannels(await findClosedChannels(options));
-      isSearchForced = false;
-      searchedTipHash = tip.hash;
     }
+    const isDue = (channel) => !channel.isFinal && (isNewTip || isSearching || !isDormant(channel));
     const errors = [];
-    for (const channel of getLostChannels().filter(({ isFinal }) => !isFinal)) {
+    for (const channel of getLostChannels().filter(isDue)) {
       await advanceChannel(channel).catch((error) => errors.push(error));
     }
     if (isSearching) await update((current) => ({ ...current, outputSearchAtMs: clock.now() }));
+    checkedTipHash = tip.hash;
     if (node.getState().status === 'ready') {
       await closeRequests.sendDueRequests();
       await releaseAnchorReserve();
@@ -170,7 +130,7 @@ export async function loadRecovery(dependencies) {
 
   const checkTask = createCoalescedTask(() =>
     runCheck().catch((error) => {
-      // Not stored, since storage can be what failed. The next poll checks again.
+      // Storage can be what failed, so this skips the write. The next poll checks again.
       recovery = { ...recovery, errorCode: error.code ?? 'RECOVERY_FAILED' };
       if (!isStopped) state.setRecovery(recovery);
     }),
@@ -204,7 +164,11 @@ export async function loadRecovery(dependencies) {
     /** Stores the user's consent to close the channels with `channelIds`, then asks their peers. */
     async approveRecovery(channelIds) {
       const isListed = ({ id }) => channelIds.includes(id);
-      await update((current) => updateChannels(current, isListed, { isApproved: true }));
+      await update((current) => {
+        const nodeIds = current.channels.filter(isListed).map(({ peer }) => peer?.nodeId);
+        const updated = updateChannels(current, isListed, { isApproved: true });
+        return updatePeers(updated, ({ nodeId }) => nodeIds.includes(nodeId), { isApproved: true });
+      });
       checkNow();
     },
 
@@ -243,4 +207,9 @@ export async function loadRecovery(dependencies) {
       await enqueueWrite(() => {});
     },
   };
+}
+
+/** Whether nothing is expected of `channel` soon, so that one look per block is enough. */
+function isDormant({ stage, isApproved }) {
+  return stage === 'unfunded' || (stage === 'open' && !isApproved);
 }
