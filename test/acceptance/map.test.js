@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SAMPLE_POSITION } from '../../dev/fixtures/merchants.js';
@@ -69,10 +70,10 @@ test('dragging the local map lists the places of the new area', async () => {
   await screen.findByText('Near you');
   act(() =>
     fireGestureHandler(getByGestureTestId('map-pan'), [
-      {},
-      { translationX: 0 },
-      { translationX: 150 },
-      {},
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, translationX: 150 },
+      { state: State.END, translationX: 150 },
     ]),
   );
   expect(await screen.findByText('In this area')).toBeOnTheScreen();
