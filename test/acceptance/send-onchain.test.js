@@ -119,6 +119,15 @@ test('going back from Success leaves the flow instead of returning to Review', a
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('opening a paid request again warns that it was paid', async () => {
+  const app = await openReview(20_000);
+  await confirmWithPin();
+  await press('Done');
+  await pasteRequest(app, buildRequest(20_000));
+
+  expect(await screen.findByText('You’ve paid this before')).toBeVisible();
+});
+
 test('locking the app at the PIN prompt sends nothing and discards the request', async () => {
   const app = await openReview(20_000);
   await press('Confirm with PIN');

@@ -15,7 +15,7 @@ const FRAME_PATH = [
 const OVERLAY_COLOR = '#ffffff';
 
 /** The camera's picture with a frame to aim with. The camera runs only while `isActive`. */
-export function Viewfinder({ isActive, ...scannerProps }) {
+export function Viewfinder({ isActive, hint = 'Point at a payment’s QR code', ...scannerProps }) {
   const { Scanner } = useServices().nativeViews;
   return (
     <View style={styles.viewfinder}>
@@ -33,7 +33,7 @@ export function Viewfinder({ isActive, ...scannerProps }) {
       </View>
       <View style={styles.hint}>
         <Text variant="caption" isCentered style={styles.hintText}>
-          Point at a payment’s QR code
+          {hint}
         </Text>
       </View>
     </View>

@@ -20,7 +20,7 @@ import { Text } from '../common/text.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { useQuickPayUsage } from '../quick-pay/use-quick-pay-usage.js';
 import { OfflineNotice } from './offline-notice.js';
-import { RecipientCard, SourceNotice, useFormatWithFiat } from './review-parts.js';
+import { RecipientCard, RepeatNotice, SourceNotice, useFormatWithFiat } from './review-parts.js';
 import { useSendFlow } from './send-flow-context.js';
 import { useSourceChoice } from './source-screen.js';
 import { StepScreen } from './step-screen.js';
@@ -64,6 +64,7 @@ export function LightningReview({ draft, amountSat }) {
     >
       <AmountDisplay label="Amount" amountSat={amountSat} />
       <SourceNotice source={draft.source} />
+      <RepeatNotice draft={draft} />
       <RecipientCard note={note}>
         <Text variant="row">
           {request.invoice

@@ -15,7 +15,7 @@ import { useFeeQuotes, usePlan } from '../fees/use-plan.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { ConfirmPlanButton } from './confirm-plan-button.js';
 import { OfflineNotice } from './offline-notice.js';
-import { RecipientCard, SourceNotice, useFormatWithFiat } from './review-parts.js';
+import { RecipientCard, RepeatNotice, SourceNotice, useFormatWithFiat } from './review-parts.js';
 import { useSendFlow } from './send-flow-context.js';
 import { useSourceChoice } from './source-screen.js';
 import { StepScreen } from './step-screen.js';
@@ -79,6 +79,7 @@ export function OnchainReview({ draft, amountSat, fallbackReason }) {
     <StepScreen title="Review" footer={footer} contentStyle={styles.content}>
       <AmountDisplay label="Amount" amountSat={shownPlan?.amountSat ?? amountSat} />
       <SourceNotice source={draft.source} />
+      <RepeatNotice draft={draft} />
       {!!fallbackReason && (
         <Notice
           accessible

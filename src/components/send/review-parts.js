@@ -1,7 +1,11 @@
 import Link from 'lucide-react-native/icons/link';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { findEarlierPayment, getDraftAmountSat } from '../../core/payments/payment-method.js';
+import { useOnchainWallet } from '../../providers/application.js';
 import { useFiat } from '../../providers/fiat.js';
 import { useFormat } from '../../providers/format.js';
 import { Notice } from '../common/notice.js';
@@ -16,6 +20,28 @@ const SOURCE_NOTICES = {
 /** Marks a request that the user did not scan or paste. */
 export function SourceNotice({ source }) {
   return source in SOURCE_NOTICES ? <Notice accessible {...SOURCE_NOTICES[source]} /> : null;
+}
+
+/** An address can be paid any number of times, so a request that is opened twice gets a warning. */
+export function RepeatNotice({ draft }) {
+  const { formatDateTime } = useFormat();
+  const payment = {
+    address: draft.request.address,
+    amountSat: getDraftAmountSat(draft, 'onchain'),
+  };
+  const earlierPayment = useStore(useOnchainWallet(draft.walletId).store, ({ activities }) =>
+    findEarlierPayment(activities, payment),
+  );
+  if (!earlierPayment) return null;
+  return (
+    <Notice
+      accessible
+      icon={Repeat}
+      color="destructive"
+      title="You’ve paid this before"
+      message={`Same address, same amount: ${formatDateTime(earlierPayment.createdAt)}.`}
+    />
+  );
 }
 
 /** The destination. The payee wrote `note`, so it stands apart, below what the wallet verified. */

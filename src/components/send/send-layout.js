@@ -18,7 +18,7 @@ export function SendLayout() {
 
   useEffect(() => payments.openFlow(), [payments]);
 
-  useCloseOnLink({ closeFlow, isConfirming: confirmation.isPending });
+  useCloseOnLink(confirmation, closeFlow);
 
   return (
     <SendFlowContext value={{ feeChoice, confirmation, closeFlow }}>
@@ -43,13 +43,16 @@ export function SendLayout() {
 }
 
 /**
- * A new link closes this flow, and then opens as a flow of its own. One that arrives while the user
- * is confirming waits until they close the flow, so that they see the result of their payment.
+ * A new link closes this flow, and then opens as a flow of its own. From the confirmation until
+ * Success it waits for the user to close the flow, so that they see the result of their payment.
  */
-function useCloseOnLink({ closeFlow, isConfirming }) {
+function useCloseOnLink({ isPending, attempt }, closeFlow) {
   const { links } = useServices();
   useEffect(() => {
-    if (isConfirming) return undefined;
-    return links.store.subscribe(({ pendingUrl }) => pendingUrl !== null && closeFlow());
-  }, [links, isConfirming, closeFlow]);
+    if (isPending) return undefined;
+    return links.store.subscribe(({ pendingUrl }) => {
+      const canClose = attempt === null || attempt.store.getState().status === 'succeeded';
+      if (pendingUrl !== null && canClose) closeFlow();
+    });
+  }, [links, isPending, attempt, closeFlow]);
 }

@@ -1,29 +1,41 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import {
   choosePaymentMethod,
   getDraftAmountSat,
   getLightningBlocker,
 } from '../../core/payments/payment-method.js';
-import { useRuntime } from '../../providers/application.js';
-import { useNow } from '../../providers/use-now.js';
+import { useRuntime, useServices } from '../../providers/application.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 
 /** Why Lightning cannot pay `amountSat` to `invoice` right now, or null. See getLightningBlocker. */
 export function useLightningBlocker({ invoice, amountSat }) {
+  const { clock } = useServices();
   const { lightning, payments } = useRuntime();
-  const nowMs = useNow(EXPIRY_CHECK_INTERVAL_MS);
-  const { paymentStatus, ...lightningState } = useStore(
-    lightning.store,
-    useShallow(({ status, canSendSat }) => ({
-      status,
-      canSendSat,
-      paymentStatus: invoice && payments.getPaymentStatus(invoice.paymentHash),
-    })),
+  const hasInvoice = invoice !== null;
+
+  const subscribe = useCallback(
+    (onChange) => {
+      const timer = hasInvoice ? setInterval(onChange, EXPIRY_CHECK_INTERVAL_MS) : undefined;
+      const unsubscribe = lightning.store.subscribe(onChange);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+    [lightning, hasInvoice],
   );
-  return getLightningBlocker({ invoice, amountSat, paymentStatus, lightningState, nowMs });
+
+  return useSyncExternalStore(subscribe, () =>
+    getLightningBlocker({
+      invoice,
+      amountSat,
+      paymentStatus: invoice && payments.getPaymentStatus(invoice.paymentHash),
+      lightningState: lightning.store.getState(),
+      nowMs: clock.now(),
+    }),
+  );
 }
 
 /** `{ layer, fallbackReason, lightningBlocker, amountSat }` for `draft`, kept current. */

@@ -38,6 +38,11 @@ export function createLightningAttempt({ clock, lightning, quickPay, labels }, p
     return status === 'failed' && !isExpired && !hasErrorCode(error, ...PERMANENT_ERROR_CODES);
   }
 
+  function getSentStatus() {
+    const activity = lightning.getActivity(paymentHash);
+    return activity?.direction === 'out' ? activity.status : null;
+  }
+
   function startPayment() {
     return lightning.pay({
       invoice: invoice.encoded,
@@ -47,11 +52,10 @@ export function createLightningAttempt({ clock, lightning, quickPay, labels }, p
   }
 
   async function submitPayment() {
-    const earlierActivity = lightning.getActivity(paymentHash);
-    if (earlierActivity?.direction === 'out' && earlierActivity.status === 'confirmed') {
+    if (getSentStatus() === 'confirmed') {
       throw new WalletError('INVOICE_ALREADY_PAID', `paymentHash ${paymentHash} is already paid`);
     }
-    if (earlierActivity?.direction === 'out' && earlierActivity.status === 'pending') return;
+    if (getSentStatus() === 'pending') return;
     if (clock.now() >= invoice.expiresAtMs) {
       throw new WalletError('INVOICE_EXPIRED', `invoice expired at ${invoice.expiresAtMs}`);
     }
@@ -59,6 +63,14 @@ export function createLightningAttempt({ clock, lightning, quickPay, labels }, p
     if (note) await labels.mergeLabels([[activityId, { note }]]);
     if (isPinVerified) await startPayment();
     else await quickPay.payWithinAllowance({ paymentHash, amountSat }, startPayment);
+  }
+
+  /** An error can also follow the moment at which the node stored the payment. */
+  function mayBeInFlight(error) {
+    return (
+      hasErrorCode(error, 'PAYMENT_IN_PROGRESS', 'ENGINE_INTERRUPTED') ||
+      getSentStatus() === 'pending'
+    );
   }
 
   /** Starts the payment, or retries a failed one. Any other call does nothing. Never rejects. */
@@ -70,7 +82,7 @@ export function createLightningAttempt({ clock, lightning, quickPay, labels }, p
     try {
       await submitPayment();
     } catch (error) {
-      if (!hasErrorCode(error, 'PAYMENT_IN_PROGRESS', 'ENGINE_INTERRUPTED')) {
+      if (!mayBeInFlight(error)) {
         store.setState({ status: 'failed', error });
         return;
       }

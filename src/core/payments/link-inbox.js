@@ -8,7 +8,7 @@ export function createLinkInbox() {
   return {
     store,
     receiveUrl(url) {
-      if (url !== null && PAYMENT_SCHEME.test(url)) store.setState({ pendingUrl: url });
+      if (PAYMENT_SCHEME.test(url)) store.setState({ pendingUrl: url });
     },
     consumeUrl() {
       const { pendingUrl } = store.getState();

@@ -59,3 +59,13 @@ export function getFirstStep({ request }, nowMs) {
   if (isExpired && request.address === null) return 'review';
   return getRequestedAmountMsat(request, 'lightning') === null ? 'amount' : 'review';
 }
+
+/** The newest live payment of `amountSat` to `address` among on-chain `activities`, or null. */
+export function findEarlierPayment(activities, { address, amountSat }) {
+  const isSamePayment = (activity) =>
+    activity.direction === 'out' &&
+    activity.address === address &&
+    activity.amountSat === amountSat &&
+    ['pending', 'confirmed'].includes(activity.status);
+  return address === null ? null : (activities.find(isSamePayment) ?? null);
+}

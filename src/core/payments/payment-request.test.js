@@ -145,6 +145,7 @@ for (const [name, text, code] of [
   ['a scheme alone', 'bitcoin:', 'REQUEST_EMPTY'],
   ['oversized text', ADDRESS.padEnd(MAX_REQUEST_LENGTH + 1), 'REQUEST_TOO_LARGE'],
   ['a sentence', `Please pay ${ADDRESS} today`, 'REQUEST_UNRECOGNIZED'],
+  ['an encoded scheme with a broken escape', 'bitcoin%3a%ff', 'REQUEST_UNRECOGNIZED'],
   ['a mistyped address', `${ADDRESS.slice(0, -2)}qq`, 'REQUEST_ADDRESS_INVALID'],
   ['a damaged address beside an invoice', URI.replace('bc1q', 'bc1'), 'REQUEST_ADDRESS_INVALID'],
   ['a regtest address', getRecipientAddress('regtest'), 'REQUEST_WRONG_NETWORK'],
@@ -200,7 +201,21 @@ test('no error quotes the text', () => {
 
 test('fuzz: joined fragments give a destination or a WalletError', () => {
   const fragments = [
-    ...['bitcoin:', 'lightning:', 'lnurlp://', 'https://', '//', '?', '&', '=', '%', '%3a', '@'],
+    ...[
+      'bitcoin:',
+      'lightning:',
+      'lnurlp://',
+      'https://',
+      '//',
+      '?',
+      '&',
+      '=',
+      '%',
+      '%3a',
+      '%ff',
+      'bitcoin',
+      '@',
+    ],
     ...['amount=', 'lightning=', 'message=', 'bc=', 'req-', '0.1', ' ', '\ud83c', '__proto__'],
     ...[ADDRESS, LNURL, 'pay.example'],
   ];

@@ -15,11 +15,12 @@ const PERCENT_ENCODED_SCHEME = /^[a-z]+%3a/i;
  */
 export function unwrapRequestText(text) {
   let remainder = trimPunctuation(removeInvisibleCharacters(text).replace(/[\r\n\t]/g, ''));
-  while (PERCENT_ENCODED_SCHEME.test(remainder) || WRAPPING_SCHEME.test(remainder)) {
-    remainder = PERCENT_ENCODED_SCHEME.test(remainder)
-      ? decodeComponent(remainder)
-      : remainder.replace(WRAPPING_SCHEME, '');
-  }
+  let previousLength;
+  do {
+    previousLength = remainder.length;
+    if (PERCENT_ENCODED_SCHEME.test(remainder)) remainder = decodeComponent(remainder);
+    remainder = remainder.replace(WRAPPING_SCHEME, '');
+  } while (remainder.length < previousLength);
   return remainder;
 }
 
