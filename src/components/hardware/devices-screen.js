@@ -1,8 +1,11 @@
 import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../providers/format.js';
+import { Icon } from '../common/icon.js';
 import { ListRow } from '../common/list-row.js';
+import { PressTarget } from '../common/press-target.js';
 import { Screen } from '../common/screen.js';
 import { GlassCard } from '../glass/glass-card.js';
 import { DeviceIllustration } from './device-illustration.js';
@@ -30,17 +33,24 @@ function DeviceCard({ device: { id, label, model } }) {
   const router = useRouter();
   const { formatCount } = useFormat();
   const walletCount = useHardwareWallets().filter(({ deviceId }) => deviceId === id).length;
+  const subtitle = `${model} · ${formatCount(walletCount, 'wallet')}`;
   return (
-    <GlassCard style={styles.card}>
-      <DeviceIllustration displayText={model} isCompact />
-      <ListRow
-        title={label}
-        subtitle={`${model} · ${formatCount(walletCount, 'wallet')}`}
-        onPress={() =>
-          router.navigate({ pathname: '/settings/devices/device', params: { deviceId: id } })
-        }
-      />
-    </GlassCard>
+    <PressTarget
+      aria-label={`${label}, ${subtitle}`}
+      pressedScale={0.98}
+      onPress={() =>
+        router.navigate({ pathname: '/settings/devices/device', params: { deviceId: id } })
+      }
+    >
+      <GlassCard style={styles.card}>
+        <DeviceIllustration displayText={model} isCompact />
+        <ListRow
+          title={label}
+          subtitle={subtitle}
+          trailing={<Icon icon={ChevronRight} size={20} color="muted" />}
+        />
+      </GlassCard>
+    </PressTarget>
   );
 }
 

@@ -51,6 +51,12 @@ function BitcoinRow({ label, amountSat }) {
 
 const styles = StyleSheet.create({
   address: { gap: 4, paddingVertical: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
-  values: { flex: 1, alignItems: 'flex-end' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingVertical: 11,
+  },
+  values: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 });

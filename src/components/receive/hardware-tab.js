@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 8,
+    rowGap: 4,
     marginVertical: -6,
   },
 });
