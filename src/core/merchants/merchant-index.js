@@ -7,6 +7,8 @@ import { checkMerchantFile, decodeMerchantChunk } from './merchant-file.js';
 import { normalizeSearchText } from '../search-text.js';
 
 export const MAX_QUERY_LENGTH = 80;
+// Shorter words occur inside nearly every name.
+const MIN_SUBSTRING_LENGTH = 3;
 // Scripts from here on (Thai, Chinese, Japanese and others) may be written without spaces.
 const UNSPACED_SCRIPT = /^[\u0e00-\uffff]/;
 
@@ -54,7 +56,8 @@ export function searchEntries(entries, query) {
   words.sort((first, second) => second.length - first.length);
   const prefixes = words.map((word) => (UNSPACED_SCRIPT.test(word) ? word : ` ${word}`));
   const prefixMatches = prefixes.reduce(filterByText, entries);
-  return prefixMatches.length > 0 ? prefixMatches : words.reduce(filterByText, entries);
+  if (prefixMatches.length > 0 || words[0].length < MIN_SUBSTRING_LENGTH) return prefixMatches;
+  return words.reduce(filterByText, entries);
 }
 
 function filterByText(entries, text) {

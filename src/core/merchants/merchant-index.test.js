@@ -29,6 +29,10 @@ test('a match at the start of a word hides matches inside words', () => {
   assert.deepEqual(searchNames('ola'), ['Hostal Ola Tranquila']);
 });
 
+test('two letters do not match inside words', () => {
+  assert.deepEqual(searchNames('ck'), []);
+});
+
 test('folds letters that have no decomposition', async () => {
   const polishEntries = await loadEntries([
     { ...SAMPLE_MERCHANTS[0], name: 'Straße', city: 'Łódź' },
