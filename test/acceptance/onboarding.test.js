@@ -195,7 +195,7 @@ describe('restoring a wallet', () => {
     const { services } = await openRestore();
     const createChainClient = jest.spyOn(services, 'createChainClient');
     await pasteWords(TEST_MNEMONIC);
-    await press('Use my own server');
+    await press('My server');
     fireEvent.changeText(await screen.findByLabelText('Server address'), OWN_SERVER_URL);
     await press('Test server');
     await press('Use this server');

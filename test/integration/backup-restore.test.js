@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { startTestWallet } from '../../dev/fixtures/application.js';
 import {
   OTHER_MNEMONIC,
   TEST_MNEMONIC,
@@ -15,12 +16,6 @@ import { restoreWithBackup } from '../../src/core/backup/restore-with-backup.js'
 import { ADDRESS_TYPES } from '../../src/core/constants.js';
 
 const SERVER_URL = 'https://node.example/api';
-
-async function startWallet(context, options) {
-  const app = await startApplication(context);
-  const runtime = await setUpWallet(app, options);
-  return { ...app, runtime };
-}
 
 async function exportBytes({ runtime, sandbox }) {
   await runtime.backup.exportBackup();
@@ -51,7 +46,7 @@ function copyStores({ database, cacheStorage }) {
 
 test('export, wipe, restore and import bring back the balance, history and labels', async (context) => {
   const secret = { mnemonic: TEST_MNEMONIC, passphrase: TEST_PASSPHRASE };
-  const app = await startWallet(context, { ...secret, settings: { fiatCode: 'CHF' } });
+  const app = await startTestWallet(context, { ...secret, settings: { fiatCode: 'CHF' } });
   const { application, runtime, sandbox } = app;
   for (const addressType of ADDRESS_TYPES) {
     for (const isChange of [false, true]) {
@@ -77,12 +72,14 @@ test('export, wipe, restore and import bring back the balance, history and label
 });
 
 test('Lightning history comes back on another phone', async (context) => {
-  const oldPhone = await startWallet(context, { channel: { capacitySat: 90_000, localSat: 0 } });
+  const oldPhone = await startTestWallet(context, {
+    channel: { capacitySat: 90_000, localSat: 0 },
+  });
   await oldPhone.runtime.lightning.waitUntilReady();
   oldPhone.sandbox.fakeLightning.receivePayment({ amountSat: 2100, description: 'Lunch' });
   await waitUntil(() => oldPhone.runtime.lightning.store.getState().activities.length === 1);
 
-  const { runtime } = await startWallet(context);
+  const { runtime } = await startTestWallet(context);
   await runtime.backup.importBackup(await exportBytes(oldPhone));
   const { activities } = runtime.lightning.store.getState();
   assert.deepEqual(
@@ -92,9 +89,9 @@ test('Lightning history comes back on another phone', async (context) => {
 });
 
 test('an import keeps every local label', async (context) => {
-  const oldPhone = await startWallet(context);
+  const oldPhone = await startTestWallet(context);
   await oldPhone.runtime.labels.updateLabel('tx:1', { note: 'From the file', tags: ['Old'] });
-  const { runtime } = await startWallet(context);
+  const { runtime } = await startTestWallet(context);
   await runtime.labels.updateLabel('tx:1', { note: 'Local', tags: ['New'], frozen: true });
 
   await runtime.backup.importBackup(await exportBytes(oldPhone));
@@ -107,8 +104,8 @@ test('an import keeps every local label', async (context) => {
 
 test('an import holds quick pay and the server back until they are approved', async (context) => {
   const settings = { quickPayEnabled: true, quickPayDailyLimitSat: 90_000, serverUrl: SERVER_URL };
-  const bytes = await exportBytes(await startWallet(context, { settings }));
-  const { application, runtime } = await startWallet(context);
+  const bytes = await exportBytes(await startTestWallet(context, { settings }));
+  const { application, runtime } = await startTestWallet(context);
   const { store, defaults } = application.settings;
 
   await runtime.backup.importBackup(bytes);
@@ -118,17 +115,21 @@ test('an import holds quick pay and the server back until they are approved', as
 });
 
 test('an import keeps a setting that was changed on this phone', async (context) => {
-  const bytes = await exportBytes(await startWallet(context, { settings: { fiatCode: 'EUR' } }));
-  const { application, runtime } = await startWallet(context, { settings: { fiatCode: 'JPY' } });
+  const bytes = await exportBytes(
+    await startTestWallet(context, { settings: { fiatCode: 'EUR' } }),
+  );
+  const { application, runtime } = await startTestWallet(context, {
+    settings: { fiatCode: 'JPY' },
+  });
   await runtime.backup.importBackup(bytes);
   assert.equal(application.settings.store.getState().fiatCode, 'JPY');
 });
 
 test('a refused file changes no store', async (context) => {
-  const otherWallet = await startWallet(context, { mnemonic: OTHER_MNEMONIC });
+  const otherWallet = await startTestWallet(context, { mnemonic: OTHER_MNEMONIC });
   await otherWallet.runtime.labels.updateLabel('tx:1', { note: 'Not mine' });
   const bytes = await exportBytes(otherWallet);
-  const { runtime, sandbox } = await startWallet(context);
+  const { runtime, sandbox } = await startTestWallet(context);
   await runtime.lightning.waitUntilReady();
   const expectedStores = copyStores(sandbox.services);
 
@@ -137,7 +138,7 @@ test('a refused file changes no store', async (context) => {
 });
 
 test('a restore whose passphrase does not open the file stores no wallet', async (context) => {
-  const bytes = await exportBytes(await startWallet(context, { passphrase: TEST_PASSPHRASE }));
+  const bytes = await exportBytes(await startTestWallet(context, { passphrase: TEST_PASSPHRASE }));
   const { application, sandbox } = await startApplication(context);
   const secret = { mnemonic: TEST_MNEMONIC, passphrase: 'red  fox' };
   await assert.rejects(restoreWithBackup({ application, secret, bytes }), {
@@ -147,10 +148,10 @@ test('a restore whose passphrase does not open the file stores no wallet', async
 });
 
 test('an import that stops part-way says so, and a second one completes it', async (context) => {
-  const oldPhone = await startWallet(context);
+  const oldPhone = await startTestWallet(context);
   await oldPhone.runtime.labels.updateLabel('tx:1', { note: 'Rent' });
   const bytes = await exportBytes(oldPhone);
-  const { runtime, sandbox } = await startWallet(context);
+  const { runtime, sandbox } = await startTestWallet(context);
   const { cacheStorage } = sandbox.services;
   const failingWrite = context.mock.method(cacheStorage, 'setItem', () => assert.fail('disk full'));
 
@@ -162,7 +163,7 @@ test('an import that stops part-way says so, and a second one completes it', asy
 });
 
 test('the file is out of date after a change, also after a restart', async (context) => {
-  const app = await startWallet(context);
+  const app = await startTestWallet(context);
   await exportBytes(app);
   assert.equal(app.runtime.backup.store.getState().isOutOfDate, false);
   await app.runtime.labels.updateLabel('tx:1', { note: 'Rent' });
@@ -178,10 +179,10 @@ test('the file is out of date after a change, also after a restart', async (cont
 });
 
 test('a file that was just imported counts as up to date', async (context) => {
-  const oldPhone = await startWallet(context);
+  const oldPhone = await startTestWallet(context);
   await oldPhone.runtime.labels.updateLabel('tx:2', { note: 'Rent' });
   await oldPhone.runtime.labels.updateLabel('tx:1', { tags: ['Home'] });
-  const { runtime } = await startWallet(context);
+  const { runtime } = await startTestWallet(context);
   await runtime.backup.importBackup(await exportBytes(oldPhone));
   assert.equal(runtime.backup.store.getState().isOutOfDate, false);
 });
@@ -197,7 +198,7 @@ test('a restore finds index 2, and Search further finds index 61', async (contex
 });
 
 test('the address on offer after 30 unpaid requests is one that a restore finds', async (context) => {
-  const { application, runtime, sandbox } = await startWallet(context);
+  const { application, runtime, sandbox } = await startTestWallet(context);
   for (let count = 1; count < 30; count += 1) await runtime.hotWallet.getReceiveAddress();
   sandbox.regtestChain.fundAddress((await runtime.hotWallet.getReceiveAddress()).address, 7000);
 
@@ -208,7 +209,7 @@ test('the address on offer after 30 unpaid requests is one that a restore finds'
 });
 
 test('a wipe of a running wallet leaves nothing in any store', async (context) => {
-  const { application, runtime, sandbox } = await startWallet(context, {
+  const { application, runtime, sandbox } = await startTestWallet(context, {
     coinAmountsSat: [50_000],
     channel: { capacitySat: 90_000, localSat: 40_000 },
   });

@@ -1,6 +1,7 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
 
 import { pickBackupFile } from '../../core/backup/backup-file.js';
 import { useServices } from '../../providers/application.js';
@@ -19,7 +20,7 @@ export function BackupFileOption({ file, onChange }) {
 
   if (file === null) {
     return (
-      <>
+      <View style={picking.error && styles.fullWidth}>
         <GlassButton
           variant="plain"
           icon={FilePlus}
@@ -28,11 +29,11 @@ export function BackupFileOption({ file, onChange }) {
           onPress={picking.run}
         />
         <ErrorNotice error={picking.error} />
-      </>
+      </View>
     );
   }
   return (
-    <GlassCard hasRows>
+    <GlassCard hasRows style={styles.fullWidth}>
       <ListRow
         icon={FileCheck}
         title="Backup file"
@@ -49,3 +50,7 @@ export function BackupFileOption({ file, onChange }) {
     </GlassCard>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});

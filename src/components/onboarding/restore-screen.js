@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { restoreWithBackup } from '../../core/backup/restore-with-backup.js';
 import { HOT_WALLET_ID } from '../../core/constants.js';
@@ -27,8 +28,14 @@ export function RestoreScreen() {
       hasPassphrase={application.registry.getWallet(HOT_WALLET_ID)?.hasPassphrase}
       onSubmit={restoreWallet}
     >
-      <BackupFileOption file={backupFile} onChange={setBackupFile} />
-      {!hasStoredSettings && <ServerOption />}
+      <View style={styles.options}>
+        <BackupFileOption file={backupFile} onChange={setBackupFile} />
+        {!hasStoredSettings && <ServerOption />}
+      </View>
     </MnemonicForm>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
+import { StyleSheet } from 'react-native';
 
 import { parseServerUrl } from '../../core/chain/server-url.js';
 import { useServices, useSettings } from '../../providers/application.js';
@@ -15,8 +16,13 @@ export function ServerOption() {
     <GlassButton
       variant="plain"
       icon={Server}
-      label={isDefault ? 'Use my own server' : `Server: ${parseServerUrl(serverUrl).host}`}
+      label={isDefault ? 'My server' : `Server: ${parseServerUrl(serverUrl).host}`}
+      style={styles.button}
       onPress={() => router.navigate('/choose-server')}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { maxWidth: '100%' },
+});

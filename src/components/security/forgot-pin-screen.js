@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useApplication } from '../../providers/application.js';
 import { useHotWalletRecord } from '../backup/use-hot-wallet-record.js';
+import { Notice } from '../common/notice.js';
 import { MnemonicForm } from '../onboarding/mnemonic-form.js';
 import { NewPinFlow } from './new-pin-flow.js';
 
@@ -32,10 +33,15 @@ export function ForgotPinScreen() {
   return (
     <MnemonicForm
       title="Forgot your PIN?"
-      message="Enter this wallet’s 12 words to set a new one. Everything else stays as it is."
+      message="Your 12 words set a new one. Nothing else changes."
       submitLabel="Continue"
       hasPassphrase={record?.hasPassphrase}
       onSubmit={verifySecret}
-    />
+    >
+      <Notice
+        title="Don’t have the words?"
+        message="Then only the PIN opens this wallet. Don’t delete Holdfast: that can erase the keys."
+      />
+    </MnemonicForm>
   );
 }
