@@ -110,7 +110,7 @@ test('with the peer offline, Move to savings leads to a force close that shows i
   fakeLightning.setPeerConnected(false);
 
   await press('Move to savings');
-  await press(/^Harbour is offline/);
+  await press('Force close');
   await press('Force close with PIN');
   await enterPin(TEST_PIN);
   await screen.findByText('Moving to Savings');

@@ -12,8 +12,8 @@ const MAX_FEE_STEP_SAT = 5000;
 
 /** Nothing was counted twice or left out: each change of the total is at most a fee. */
 function assertOnlyFeesChanged(totals) {
-  const steps = totals.slice(1).map((totalSat, index) => Math.abs(totalSat - totals[index]));
-  assert.ok(Math.max(...steps) < MAX_FEE_STEP_SAT, `totals were ${totals.join(', ')}`);
+  const isFeeStep = (totalSat, index) => Math.abs(totalSat - totals[index]) < MAX_FEE_STEP_SAT;
+  assert.ok(totals.slice(1).every(isFeeStep), `totals were ${totals.join(', ')}`);
 }
 
 function assertAllActivitiesAreTransfers(wallet) {
@@ -47,6 +47,36 @@ test('the total holds through a restart while the funding confirms', async (cont
   await wallet.refreshUntil(() => wallet.getSpending().canSendSat > 0);
 
   assert.deepEqual(totals, [SAVINGS_SAT - quote.feeSat]);
+});
+
+test('the total holds when a reorganization unconfirms the funding', async (context) => {
+  const { wallet, openChannel } = await startRealWallet(context);
+  await openChannel(CHANNEL_SAT);
+  const totals = wallet.recordTotals();
+
+  wallet.regtestChain.reorganize(1);
+  await wallet.runtime.refresh();
+  await wallet.mineBlocks(1);
+  await wallet.mineBlocks(1);
+
+  assertOnlyFeesChanged(totals);
+});
+
+test('the total holds when the funding is evicted and sent again', async (context) => {
+  const { wallet, peer } = await startRealWallet(context);
+  const quote = await wallet.quoteTransfer(CHANNEL_SAT, peer.address);
+  const { fundingTxid } = await wallet.lightning.startTransfer(quote);
+  const totals = wallet.recordTotals();
+
+  wallet.regtestChain.dropTransaction(fundingTxid);
+  await waitUntil(async () => {
+    await wallet.mineBlocks(1);
+    return wallet.getSpending().canSendSat > 0;
+  });
+  await wallet.runtime.refresh();
+
+  assertOnlyFeesChanged(totals);
+  assert.equal(totals.at(-1), SAVINGS_SAT - quote.feeSat);
 });
 
 test('a peer without anchors costs less than the quote and needs no fee reserve', async (context) => {

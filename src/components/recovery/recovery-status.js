@@ -5,7 +5,7 @@ const STAGE_TEXT = {
   uneconomical: 'Closed · waiting for lower fees',
   sweeping: 'On its way to Savings',
   recovered: 'Back in Savings',
-  empty: 'Closed · nothing to collect',
+  empty: 'Closed · nothing for this phone',
 };
 
 /** Whether the lost `channel` stays open until the user agrees to contact its peer. */

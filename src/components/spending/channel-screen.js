@@ -1,7 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Rocket from 'lucide-react-native/icons/rocket';
+import { useStore } from 'zustand';
 
-import { useIsOffline } from '../../providers/application.js';
+import { HOT_WALLET_ID } from '../../core/constants.js';
+import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { CopyRow, DetailRow } from '../common/detail-row.js';
@@ -91,9 +94,23 @@ function ChannelDetails({ channel }) {
 function ChannelActions({ channel }) {
   const router = useRouter();
   const isOffline = useIsOffline();
+  const activityId = `tx:${channel.fundingTxid}`;
+  const canBoost = useStore(useRuntime().hotWallet.store, ({ activities }) =>
+    activities.some(({ id, boostMethod }) => id === activityId && boostMethod !== null),
+  );
   const openRoute = (pathname) => router.navigate({ pathname, params: { channelId: channel.id } });
   return (
     <>
+      {canBoost && (
+        <GlassButton
+          label="Boost"
+          icon={Rocket}
+          isDisabled={isOffline}
+          onPress={() =>
+            router.navigate({ pathname: '/boost', params: { walletId: HOT_WALLET_ID, activityId } })
+          }
+        />
+      )}
       {channel.state === 'open' && (
         <GlassButton
           label="Move to savings"

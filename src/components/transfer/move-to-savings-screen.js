@@ -4,8 +4,9 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState } from 'react';
 
-import { useIsOffline } from '../../providers/application.js';
+import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
+import { useAction } from '../../providers/use-action.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { ChoiceRow } from '../common/choice-row.js';
 import { DetailRow } from '../common/detail-row.js';
@@ -31,6 +32,7 @@ export function MoveToSavingsScreen() {
   const channels = useSpending((state) => state.channels).filter(
     ({ id, state }) => state === 'open' && (!channelId || id === channelId),
   );
+  const hasFeeReserve = useSpending(({ breakdown }) => breakdown.feeReserveSat > 0);
   const [excludedIds, setExcludedIds] = useState([]);
   const connectedChannels = channels.filter(({ isPeerConnected }) => isPeerConnected);
   const selectedChannels = connectedChannels.filter(({ id }) => !excludedIds.includes(id));
@@ -47,6 +49,10 @@ export function MoveToSavingsScreen() {
         )}
       </Screen>
     );
+  }
+
+  if (connectedChannels.length === 0 && isReady && !isOffline && !close.isPending) {
+    return <PeerOfflineStep channels={channels} />;
   }
 
   const toggleChannel = (id) =>
@@ -102,11 +108,58 @@ export function MoveToSavingsScreen() {
           </GlassCard>
           <Text variant="caption" color="muted" isCentered>
             A channel moves as a whole and then closes. The fee comes out of its balance.
+            {hasFeeReserve && ' The fee reserve follows once your last channel has closed.'}
           </Text>
         </>
       )}
     </Screen>
   );
+}
+
+function PeerOfflineStep({ channels }) {
+  const getPeerName = usePeerNames();
+  const openForceClose = useOpenForceClose();
+  const reconnection = useAction(useRuntime().lightning.refresh);
+  return (
+    <Screen
+      title={TITLE}
+      leading="close"
+      footer={
+        <>
+          <GlassButton
+            label="Try again"
+            isBusy={reconnection.isPending}
+            onPress={() => reconnection.run()}
+          />
+          {channels.map((channel) => (
+            <GlassButton
+              key={channel.id}
+              label={
+                channels.length > 1
+                  ? `Force close ${getPeerName(channel.peerNodeId)}`
+                  : 'Force close'
+              }
+              variant="plain"
+              onPress={() => openForceClose(channel)}
+            />
+          ))}
+        </>
+      }
+    >
+      <StatusView
+        icon={ZapOff}
+        color="destructive"
+        title="Peer offline"
+        message="Your funds are safe, and peers usually come back. A force close needs no peer, but takes days and costs more."
+      />
+    </Screen>
+  );
+}
+
+function useOpenForceClose() {
+  const router = useRouter();
+  return ({ id }) =>
+    router.navigate({ pathname: '/move-to-savings/force', params: { channelId: id } });
 }
 
 function ChannelChoices({ channels, selectedChannels, onToggle }) {
@@ -129,16 +182,14 @@ function ChannelChoices({ channels, selectedChannels, onToggle }) {
 }
 
 function OfflinePeerNotice({ channel }) {
-  const router = useRouter();
+  const openForceClose = useOpenForceClose();
   return (
     <Notice
       icon={ZapOff}
       color="destructive"
       title={`${usePeerNames()(channel.peerNodeId)} is offline`}
       message="Try again later, or force close its channel"
-      onPress={() =>
-        router.navigate({ pathname: '/move-to-savings/force', params: { channelId: channel.id } })
-      }
+      onPress={() => openForceClose(channel)}
     />
   );
 }

@@ -14,7 +14,7 @@ export function useChannelClose({ channels, isForced }) {
   const { haptics } = useServices();
   const { formatSats } = useFormat();
   const requirePin = useRequirePin();
-  const feeRateSatVb = useStore(chain.store, ({ feeEstimate }) => feeEstimate?.halfHourSatVb);
+  const feeRateSatVb = useStore(chain.store, ({ feeEstimate }) => feeEstimate?.hourSatVb);
 
   const action = useAction(async () => {
     if (!(await requirePin({ title: isForced ? 'Force close' : 'Move to savings' }))) return;

@@ -86,6 +86,9 @@ export async function channels(phone) {
   await phone.press(/^Reserves/);
   await phone.capture('reserves');
   await phone.press('Back');
+  await phone.press(/^Lighthouse/);
+  await phone.capture('channel-opening');
+  await phone.press('Back');
   await phone.press(/^Harbour/);
   await phone.capture('channel');
   await phone.press('Force close');
