@@ -1,7 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
 
+import { Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { GlassButton } from '../glass/glass-button.js';
 import {
@@ -85,7 +87,15 @@ function PairResult({ pairing }) {
         message={`“${pairing.wallet.name}” is on Home now. This phone can watch it, and only your device can spend from it.`}
         badgeIcon={Check}
         color="incoming"
-      />
+      >
+        {pairing.wallet.hasPassphrase && (
+          <Notice
+            icon={KeyRound}
+            title="Check the passphrase once"
+            message="A typo opens a different wallet. Restart the device and enter it again before you verify your first address."
+          />
+        )}
+      </DeviceStatus>
     </Screen>
   );
 }
