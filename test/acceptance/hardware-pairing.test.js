@@ -153,6 +153,16 @@ describe('a paired wallet', () => {
     expect(await screen.findByLabelText('Name, Pension')).toBeOnTheScreen();
   });
 
+  test('is searched further from its details', async () => {
+    const { wallet } = await openWalletDetails();
+    const searchFurther = jest.spyOn(wallet, 'searchFurther').mockResolvedValue();
+
+    await press(/^Search further/);
+    await press('Start search');
+
+    expect(searchFurther).toHaveBeenCalledTimes(1);
+  });
+
   test('is forgotten with its stored history', async () => {
     const { app, wallet } = await openWalletDetails();
     const listStoredKeys = () =>

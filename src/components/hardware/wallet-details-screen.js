@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 import Unplug from 'lucide-react-native/icons/unplug';
 
 import { ADDRESS_TYPE_TEXT } from '../../lib/address-type-text.js';
@@ -36,6 +37,12 @@ export function WalletDetailsScreen() {
           icon={Pencil}
           title="Rename wallet"
           onPress={() => openRoute('/settings/devices/rename')}
+        />
+        <ListRow
+          icon={Search}
+          title="Search further"
+          subtitle="If some bitcoin is missing"
+          onPress={() => openRoute('/settings/search-further')}
         />
         <ListRow
           icon={Unplug}
