@@ -191,10 +191,8 @@ export function createFakeLightning({ clock, regtestChain }) {
     if (isOnchain) regtestChain.mineBlocks(1);
     model.channels.push(channel);
     const description = snapshot.describeChannel(channel);
-    emitEvent({
-      type: channel.state === 'open' ? 'channelOpened' : 'stateChanged',
-      channel: description,
-    });
+    const isOpen = channel.state === 'open';
+    emitEvent(isOpen ? { type: 'channelOpened', channel: description } : { type: 'stateChanged' });
     return description;
   }
 

@@ -6,7 +6,7 @@ const NODE_URI_HINT = 'It has the form node id@host:port.';
 const engineText = {
   LIGHTNING_UNAVAILABLE: {
     title: "Spending isn't running",
-    message: 'Your funds are safe and Savings still works. Open Spending to try again.',
+    message: 'Savings still works. Open Spending to try again.',
   },
   ENGINE_UNSUPPORTED: {
     title: "Spending can't run on this phone",
@@ -15,7 +15,7 @@ const engineText = {
   },
   ENGINE_CRASHED: {
     title: 'Spending keeps stopping',
-    message: 'Holdfast tries again every minute. Your funds are safe and Savings still works.',
+    message: 'Holdfast tries again every minute. Savings still works.',
   },
   ENGINE_STORAGE_FAILED: {
     title: "Spending can't save",
@@ -38,6 +38,14 @@ const engineText = {
     title: 'Still getting ready',
     message:
       'Holdfast is learning the routes of the Lightning network. Try again in a few minutes.',
+  },
+  INVOICE_AMOUNT_REQUIRED: {
+    title: 'Enter an amount',
+    message: "This invoice doesn't name one.",
+  },
+  INVOICE_WRONG_NETWORK: {
+    title: 'This invoice is for another network',
+    message: 'Ask the recipient for a Bitcoin Lightning invoice.',
   },
   INBOUND_CAPACITY_EXCEEDED: ({ inboundCapacitySat = 0 }, { formatSats }) => ({
     title: 'Amount exceeds Lightning capacity',
