@@ -9,6 +9,7 @@ import {
 import { AUTO_LOCK_TIMEOUT_MS } from '../../src/core/security/auto-lock.js';
 import { enterPin } from './support/enter-pin.js';
 import { pasteWords, setNewPin } from './support/onboarding-steps.js';
+import { buildRequest, pasteRequest } from './support/payments.js';
 import { navigate, press, renderApp } from './support/render-app.js';
 
 const NEW_PIN = '135790';
@@ -71,9 +72,13 @@ describe('the lock', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  test('wrong PINs at every prompt and across a restart add up to one lockout', async () => {
-    const { sandbox, services } = await renderApp({ wallet: { settings: { biometrics: true } } });
-    navigate('/backup');
+  test('wrong PINs at Review, Change PIN and, after a restart, Wipe add up to one lockout', async () => {
+    const app = await renderApp({
+      wallet: { coinAmountsSat: [50_000], settings: { biometrics: true } },
+    });
+    const { sandbox, services } = app;
+    await pasteRequest(app, buildRequest(10_000));
+    await press('Confirm with PIN');
     await enterWrongPin(/^4 tries left/);
     await enterWrongPin(/^3 tries left/);
     await press('Close');
@@ -160,6 +165,15 @@ describe('Wipe wallet', () => {
     await act(() => runtime.lightning.pay({ invoice: encoded, maxFeeMsat: 92_000 }));
     expect(screen.getByRole('button', { name: 'Wipe wallet' })).toBeDisabled();
   });
+});
+
+test('Search further shows its progress and can be cancelled', async () => {
+  await renderApp({ wallet: {} });
+  navigate('/settings/search-further');
+  await press('Start search');
+  await screen.findByRole('progressbar', { name: 'Search progress' });
+  await press('Cancel');
+  expect(await screen.findByRole('button', { name: 'Continue search' })).toBeOnTheScreen();
 });
 
 describe('the backup file in Settings', () => {

@@ -1,10 +1,12 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useStore } from 'zustand';
 
-import { useIsOffline, useRuntime } from '../../providers/application.js';
+import { HOT_WALLET_ID } from '../../core/constants.js';
+import { useIsOffline, useOnchainWallet } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { DetailRow } from '../common/detail-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
@@ -23,14 +25,21 @@ const START_LABELS = {
   complete: 'Search again',
 };
 
+/** The wide scan of the wallet `walletId`, which defaults to Savings. */
 export function SearchFurtherScreen() {
-  const { hotWallet } = useRuntime();
+  const { walletId = HOT_WALLET_ID } = useLocalSearchParams();
+  const wallet = useOnchainWallet(walletId);
+  return wallet ? <WalletSearch wallet={wallet} /> : <Redirect href="/" />;
+}
+
+function WalletSearch({ wallet }) {
   const { formatNumber, formatSats } = useFormat();
   const isOffline = useIsOffline();
-  const search = useStore(hotWallet.store, (state) => state.search);
-  const balanceSat = useStore(hotWallet.store, (state) => state.balanceSat);
-  const isEmpty = useStore(hotWallet.store, (state) => state.activities.length === 0);
+  const search = useStore(wallet.store, (state) => state.search);
+  const balanceSat = useStore(wallet.store, (state) => state.balanceSat);
+  const isEmpty = useStore(wallet.store, (state) => state.activities.length === 0);
   const isRestored = useHotWalletRecord()?.origin === 'restored';
+  const isHotWallet = wallet.id === HOT_WALLET_ID;
   const { status } = search;
 
   return (
@@ -38,17 +47,13 @@ export function SearchFurtherScreen() {
       title="Search further"
       footer={
         status === 'searching' ? (
-          <GlassButton
-            variant="secondary"
-            label="Cancel"
-            onPress={() => hotWallet.cancelSearch()}
-          />
+          <GlassButton variant="secondary" label="Cancel" onPress={() => wallet.cancelSearch()} />
         ) : (
           <GlassButton
             variant={status === 'complete' ? 'secondary' : 'primary'}
             label={START_LABELS[status]}
             isDisabled={isOffline}
-            onPress={() => hotWallet.searchFurther()}
+            onPress={() => wallet.searchFurther()}
           />
         )
       }
@@ -70,11 +75,11 @@ export function SearchFurtherScreen() {
               label="New transactions"
               value={formatNumber(search.foundTransactionCount)}
             />
-            <DetailRow label="Savings" value={formatSats(balanceSat)} />
+            <DetailRow label={isHotWallet ? 'Savings' : 'Balance'} value={formatSats(balanceSat)} />
           </Section>
         </GlassCard>
       )}
-      {isRestored && isEmpty && status !== 'searching' && (
+      {isHotWallet && isRestored && isEmpty && status !== 'searching' && (
         <Notice
           icon={KeyRound}
           title="Check the passphrase"
@@ -106,7 +111,7 @@ function getStatusProps({ status, foundTransactionCount }) {
         icon: Check,
         color: 'incoming',
         title: foundTransactionCount > 0 ? 'Found more' : 'Nothing more found',
-        message: 'Holdfast checked 1,000 addresses past the last used one, for every address type.',
+        message: 'Holdfast checked 1,000 addresses past the last used one.',
       };
     default:
       return {

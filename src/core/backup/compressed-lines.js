@@ -6,7 +6,9 @@ import { createYielder } from '../scheduling.js';
 import { assertByteCount, createCorruptError, MAX_CONTENT_BYTE_COUNT } from './backup-envelope.js';
 
 const MAX_LINE_BYTE_COUNT = 65_536;
-const DEFLATE_SLICE_LENGTH = 8192;
+// A short match search and a small hash table: most of the content is hashes, which never match.
+const DEFLATE_OPTIONS = { level: 1, mem: 3 };
+const DEFLATE_SLICE_LENGTH = 6000;
 // DEFLATE expands by at most 1,032 times, so one slice gives about 1 MB at worst.
 const INFLATE_SLICE_BYTE_COUNT = 1024;
 const LINE_FEED = 0x0a;
@@ -15,7 +17,7 @@ const LINE_FEED = 0x0a;
 export async function compressLines(lines) {
   const yieldIfDue = createYielder();
   const outputChunks = [];
-  const deflate = new Deflate((chunk) => outputChunks.push(chunk));
+  const deflate = new Deflate(DEFLATE_OPTIONS, (chunk) => outputChunks.push(chunk));
   let contentByteCount = 0;
   let pendingText = '';
 
@@ -25,6 +27,8 @@ export async function compressLines(lines) {
     contentByteCount += bytes.length;
     assertByteCount(contentByteCount, MAX_CONTENT_BYTE_COUNT);
     deflate.push(bytes, isFinal);
+    // Unflushed, fflate collects 96 KB and compresses it in one call.
+    if (!isFinal) deflate.flush();
   }
 
   for (const line of lines) {
