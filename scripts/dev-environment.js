@@ -22,10 +22,11 @@ const OFFLINE_ENVIRONMENT = {
 
 /**
  * Builds the engine page, then starts the regtest server and Metro for the dev entry. `host` is the
- * address that the app reaches both on. `metroExit` resolves with Metro's exit code.
+ * address that the app reaches both on. Unless `isInteractive`, Metro is silent and watches no
+ * files. `metroExit` resolves with Metro's exit code.
  */
 export async function startDevEnvironment(options) {
-  const { host = LOOPBACK_HOST, metroPort, regtestPort, merchantsFile, stdio } = options;
+  const { host = LOOPBACK_HOST, metroPort, regtestPort, merchantsFile, isInteractive } = options;
   await promisify(execFile)(process.execPath, ['scripts/build-engine.js'], { cwd: ROOT_DIRECTORY });
   await prepareDevMerchantFile(merchantsFile);
   const regtest = await startRegtestServer({ host, port: regtestPort });
@@ -36,8 +37,13 @@ export async function startDevEnvironment(options) {
     [EXPO_CLI_PATH, 'start', 'dev', '--dev-client', hostFlag, '--port', String(metroPort)],
     {
       cwd: ROOT_DIRECTORY,
-      stdio,
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_REGTEST_ORIGIN: regtest.origin },
+      stdio: isInteractive ? 'inherit' : ['ignore', 'ignore', 'inherit'],
+      env: {
+        ...process.env,
+        ...OFFLINE_ENVIRONMENT,
+        ...(isInteractive ? {} : { CI: '1' }),
+        EXPO_PUBLIC_REGTEST_ORIGIN: regtest.origin,
+      },
     },
   );
   const metroExit = once(metro, 'exit').then(([exitCode]) => exitCode);

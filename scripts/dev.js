@@ -22,7 +22,7 @@ const { webUrl, regtest, metroExit, stop } = await startDevEnvironment({
   regtestPort,
   metroPort,
   merchantsFile: process.env.MERCHANTS_FILE,
-  stdio: 'inherit',
+  isInteractive: true,
 }).catch(exitWithStartError);
 
 console.log(`

@@ -17,12 +17,15 @@ import { GlassButton } from '../../src/components/glass/glass-button.js';
 import { GlassField } from '../../src/components/glass/glass-field.js';
 import { createThemedStyles } from '../../src/providers/theme.js';
 import { useAction } from '../../src/providers/use-action.js';
+import { TEST_PIN } from '../fixtures/credentials.js';
 import { LedgerControls, LedgerPrompt } from './ledger-controls.js';
 import { areFeesHigh, createPanelActions } from './panel-actions.js';
 import { ChipRow, PanelSection } from './panel-section.js';
 import { useRegtestStatus } from './use-regtest-status.js';
 
-const WELCOME_RESULT = { message: 'You are the rest of the network. These coins have no value.' };
+const WELCOME_RESULT = {
+  message: `These coins have no value. The demo wallet’s PIN is ${TEST_PIN}.`,
+};
 
 function describeStatus(status, chainId) {
   if (!status) return 'The regtest server is not answering';

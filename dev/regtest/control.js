@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { waitUntil } from '../wait-until.js';
 
 const MAX_BLOCK_COUNT = 3000;
+const CHANNEL_TIMEOUT_MS = 5000;
 
 const wholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 const rateSchema = v.optional(v.pipe(v.number(), v.minValue(1)));
@@ -19,6 +20,14 @@ function extractInvoice(text) {
   const [invoice] = /lnbcrt[0-9a-z]+/i.exec(text) ?? [];
   if (!invoice) throw new Error('the text holds no regtest invoice');
   return invoice.toLowerCase();
+}
+
+/** A wallet that has just reconnected needs a moment to re-establish its channel. */
+async function waitForUsableChannel(peer) {
+  const hasUsableChannel = () => peer.listChannels().some(({ isUsable }) => isUsable);
+  await waitUntil(hasUsableChannel, { timeoutMs: CHANNEL_TIMEOUT_MS }).catch((cause) => {
+    throw new Error('the peer has no open channel with a connected wallet', { cause });
+  });
 }
 
 /**
@@ -63,10 +72,9 @@ export function createControlCommands({ chain, peer, setOffline, getStatus }) {
     payInvoice: defineCommand(
       { invoice: textSchema, amountSat: v.optional(wholeNumberSchema) },
       async ({ invoice, amountSat }) => {
-        await peer.pay({
-          invoice: extractInvoice(invoice),
-          amountMsat: amountSat && amountSat * 1000,
-        });
+        const encodedInvoice = extractInvoice(invoice);
+        await waitForUsableChannel(peer);
+        await peer.pay({ invoice: encodedInvoice, amountMsat: amountSat && amountSat * 1000 });
       },
     ),
     openChannel: defineCommand(
