@@ -85,6 +85,15 @@ describe('Scan', () => {
     expect(await screen.findByRole('switch', { name: 'Flashlight' })).toBeVisible();
   });
 
+  test('says so when the camera does not start', async () => {
+    const { services } = await renderApp({ wallet: {} });
+    await press('Scan');
+    await screen.findByRole('switch', { name: 'Flashlight' });
+    act(() => services.camera.fail());
+
+    expect(await findHeading('The camera didn’t start')).toBeVisible();
+  });
+
   test('with a denied camera still pastes', async () => {
     const { services } = await renderApp({ wallet: FUNDED_WALLET });
     services.camera.setPromptAnswer('denied');

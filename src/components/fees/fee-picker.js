@@ -2,14 +2,15 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FEE_RATE_SAT_VB } from '../../core/onchain/fees.js';
+import { PAGE_MARGIN } from '../../lib/metrics.js';
 import { useErrorText, useFormat } from '../../providers/format.js';
 import { PressTarget } from '../common/press-target.js';
 import { Text } from '../common/text.js';
 import { GlassField } from '../glass/glass-field.js';
 import { GlassView } from '../glass/glass-view.js';
 
-// Below this page width per unit of text scale, four tiles do not fit side by side.
-const MIN_SINGLE_ROW_WIDTH = 310;
+const TILE_GAP = 6;
+const MAX_EQUAL_TILE_WIDTH = 100;
 
 /** Slow, Normal, Fast and Custom for a `useFeeChoice`. `getFeeSat(rate)` adds each tier's cost. */
 export function FeePicker({ feeChoice, getFeeSat }) {
@@ -31,25 +32,32 @@ export function FeePicker({ feeChoice, getFeeSat }) {
   const customLines =
     customRate.feeRateSatVb === null ? ['… sat/vB'] : describeRate(customRate.feeRateSatVb);
 
+  const tiles = [
+    ...tiers.map((tier) => (
+      <FeeTile
+        key={tier.id}
+        title={tier.title}
+        lines={describeTier(tier)}
+        isSelected={tier.id === tierId}
+        isDisabled={!tier.isValid}
+        onPress={() => selectTier(tier.id)}
+      />
+    )),
+    <FeeTile
+      key="custom"
+      title="Custom"
+      lines={['You pick', ...customLines]}
+      isSelected={tierId === 'custom'}
+      onPress={() => selectTier('custom')}
+    />,
+  ];
+
+  // The tiles wrap in pairs when large text or a large fee does not fit four in a row.
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label="Network fee" style={styles.tiles}>
-        {tiers.map((tier) => (
-          <FeeTile
-            key={tier.id}
-            title={tier.title}
-            lines={describeTier(tier)}
-            isSelected={tier.id === tierId}
-            isDisabled={!tier.isValid}
-            onPress={() => selectTier(tier.id)}
-          />
-        ))}
-        <FeeTile
-          title="Custom"
-          lines={['You pick', ...customLines]}
-          isSelected={tierId === 'custom'}
-          onPress={() => selectTier('custom')}
-        />
+        <View style={styles.pair}>{tiles.slice(0, 2)}</View>
+        <View style={styles.pair}>{tiles.slice(2)}</View>
       </View>
       {tierId === 'custom' && <CustomRateField feeChoice={feeChoice} />}
     </View>
@@ -57,7 +65,8 @@ export function FeePicker({ feeChoice, getFeeSat }) {
 }
 
 function FeeTile({ title, lines, isSelected, isDisabled = false, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - 3 * TILE_GAP;
+  const minWidth = Math.min(MAX_EQUAL_TILE_WIDTH, Math.floor(rowWidth / 4));
   const titleColor = isDisabled ? 'muted' : 'foreground';
   return (
     <PressTarget
@@ -66,9 +75,9 @@ function FeeTile({ title, lines, isSelected, isDisabled = false, onPress }) {
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.target, width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.wideTarget]}
+      style={styles.target}
     >
-      <GlassView tint={getTileTint({ isSelected, isDisabled })} style={styles.tile}>
+      <GlassView tint={getTileTint({ isSelected, isDisabled })} style={[styles.tile, { minWidth }]}>
         <Text variant="row" color={isSelected ? 'background' : titleColor} style={styles.title}>
           {title}
         </Text>
@@ -135,9 +144,9 @@ function CustomRateField({ feeChoice: { control, customRate, minimumSatVb, tiers
 
 const styles = StyleSheet.create({
   picker: { gap: 12 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  target: { flexGrow: 1, flexBasis: 0 },
-  wideTarget: { flexBasis: '40%' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  pair: { flexGrow: 1, flexDirection: 'row', maxWidth: '100%', gap: TILE_GAP },
+  target: { flexGrow: 1, flexShrink: 1 },
   tile: { flexGrow: 1, alignItems: 'center', gap: 1, paddingVertical: 11, borderRadius: 20 },
   title: { fontSize: 15 },
   line: { fontSize: 12, lineHeight: 17, letterSpacing: -0.2 },

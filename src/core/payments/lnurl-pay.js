@@ -70,7 +70,7 @@ export function getPayTermsRange({ minAmountMsat, maxAmountMsat }) {
 }
 
 /** Throws LNURL_AMOUNT_OUT_OF_RANGE unless `terms` accepts `amountSat`. */
-export function assertAmountAccepted(terms, amountSat) {
+function assertAmountAccepted(terms, amountSat) {
   const { minAmountSat, maxAmountSat } = getPayTermsRange(terms);
   if (amountSat >= minAmountSat && amountSat <= maxAmountSat) return;
   throw new WalletError(

@@ -18,6 +18,7 @@ export function createPaymentService({ services, settings, lightning, quickPay, 
   const { network, clock } = services;
   const store = createStore(() => ({ draft: null, isFlowOpen: false }));
   const attempts = new Set();
+  let lastValid = null;
 
   /** Starts a draft from `text`. Text that does not parse gives a draft with `requestError`. */
   function openDraft({
@@ -47,7 +48,10 @@ export function createPaymentService({ services, settings, lightning, quickPay, 
   function readRequest(text) {
     if (text === undefined) return { request: null, requestError: null };
     try {
-      return { request: inspectPaymentRequest(text, network), requestError: null };
+      // A screen checks the text and then opens it, and an invoice's signature check is slow.
+      if (lastValid?.text !== text)
+        lastValid = { text, request: inspectPaymentRequest(text, network) };
+      return { request: lastValid.request, requestError: null };
     } catch (error) {
       return { request: null, requestError: error };
     }

@@ -168,3 +168,16 @@ export async function boost(phone) {
   await phone.waitForText('Boosted');
   await phone.capture('boost-success');
 }
+
+export async function largestAmount(phone) {
+  await phone.setUpWallet({ coinAmountsSat: [1_234_567_890_123] });
+  await pasteRequest(phone, ADDRESS);
+  await phone.press(/^Max/);
+  await phone.capture('amount-largest');
+  await phone.press('Review');
+  await phone.press(/^Custom/, 'radio');
+  await phone.fill('Custom fee rate', '499.99');
+  await phone.capture('review-largest');
+  await phone.run(({ sandbox }) => sandbox.setOffline(true));
+  await phone.capture('review-offline');
+}
