@@ -35,6 +35,18 @@ export function getChildFeeSat({ vsize, feeRateSatVb, parentVsize, parentFeeSat 
   return Math.max(packageFeeSat - parentFeeSat, getFeeSat(vsize, MIN_FEE_RATE_SAT_VB));
 }
 
+/**
+ * What a child has to lift to `feeRateSatVb`: the parent, and those of its unconfirmed ancestors
+ * that pay less. The others are mined without help, so their fees cannot be counted on.
+ */
+export function sumPackage([parent, ...ancestors], feeRateSatVb) {
+  const members = [parent, ...ancestors.filter((item) => item.feeSat < item.vsize * feeRateSatVb)];
+  return {
+    parentVsize: members.reduce((total, member) => total + member.vsize, 0),
+    parentFeeSat: members.reduce((total, member) => total + member.feeSat, 0),
+  };
+}
+
 export function getMinPackageFeeRate({ parentVsize, parentFeeSat }) {
   return Math.max(MIN_FEE_RATE_SAT_VB, getStepAbove(parentFeeSat, parentVsize));
 }

@@ -6,15 +6,16 @@ import {
   getMinReplacementFeeRate,
   getPackageFeeRate,
   getReplacementFeeSat,
+  sumPackage,
 } from './boost-fees.js';
 import { fundTarget, getSurplusSat, isAutopilotUtxo } from './coin-selection.js';
 import { assertFeeRate, DUST_LIMIT_SAT, getFeeRateSatVb, MAX_FEE_RATE_SAT_VB } from './fees.js';
-import { fetchDescendants, fetchFeeSat } from './mempool-relatives.js';
+import { fetchDescendants, fetchPackage } from './mempool-relatives.js';
 import { assemblePlan } from './plans.js';
 
 /** Plans the boost of a pending transaction, by replacement or by child-pays-for-parent. */
 export function createBoostPlanner(context) {
-  const { state, store, storage, chain, labels, getChangeAddress } = context;
+  const { state, store, chain, labels, getChangeAddress } = context;
   // The fee picker plans at every step, and must not ask the server each time.
   let lastSubject = null;
 
@@ -29,9 +30,9 @@ export function createBoostPlanner(context) {
     }
     const entry = history.entriesByTxid.get(txid);
     const method = activity.boostMethod;
-    const fees = method === 'rbf' ? await loadEvictions(entry, history) : await loadParent(entry);
+    const fees = method === 'rbf' ? await loadEvictions(entry, history) : await loadPackage(entry);
     if (fees.minFeeRateSatVb > MAX_FEE_RATE_SAT_VB) throwUnavailable(activityId, 'atMaximum');
-    lastSubject = { activityId, history, activity, entry, method, ...fees };
+    lastSubject = { activityId, history, entry, method, ...fees };
     return lastSubject;
   }
 
@@ -48,19 +49,24 @@ export function createBoostPlanner(context) {
     const estimatedVsize = record.local?.estimatedVsize ?? vsize;
     return {
       feeSat,
+      currentFeeRateSatVb: getFeeRateSatVb(feeSat, estimatedVsize),
       evictedFeeSat,
       evictedTxids: descendants.map((descendant) => descendant.txid),
       minFeeRateSatVb: getMinReplacementFeeRate({ feeSat, vsize, estimatedVsize, evictedFeeSat }),
     };
   }
 
-  async function loadParent(entry) {
-    const { txid, vsize } = entry.record;
+  async function loadPackage({ record: { txid } }) {
     getParentUtxo(txid);
-    const feeSat =
-      entry.feeSat ?? (await fetchFeeSat(chain.client, await storage.readTransactionHex(txid)));
-    const minFeeRateSatVb = getMinPackageFeeRate({ parentVsize: vsize, parentFeeSat: feeSat });
-    return { feeSat, minFeeRateSatVb };
+    const members = await fetchPackage(chain.client, txid);
+    const [{ feeSat, vsize }] = members;
+    const current = sumPackage(members, feeSat / vsize);
+    return {
+      feeSat,
+      members,
+      currentFeeRateSatVb: getFeeRateSatVb(current.parentFeeSat, current.parentVsize),
+      minFeeRateSatVb: getMinPackageFeeRate(current),
+    };
   }
 
   function getParentUtxo(txid) {
@@ -75,10 +81,10 @@ export function createBoostPlanner(context) {
   }
 
   async function getBoostLimits(activityId) {
-    const { method, activity, entry, feeSat, minFeeRateSatVb } = await loadSubject(activityId);
+    const { method, feeSat, currentFeeRateSatVb, minFeeRateSatVb } = await loadSubject(activityId);
     return {
       method,
-      currentFeeRateSatVb: activity.feeRate ?? getFeeRateSatVb(feeSat, entry.record.vsize),
+      currentFeeRateSatVb,
       currentFeeSat: feeSat,
       minFeeRateSatVb,
       maxFeeRateSatVb: MAX_FEE_RATE_SAT_VB,
@@ -163,8 +169,8 @@ export function createBoostPlanner(context) {
     return { outputs, changeAddress };
   }
 
-  function planChild({ entry: { record }, feeSat: parentFeeSat }, feeRateSatVb) {
-    const parent = { parentVsize: record.vsize, parentFeeSat };
+  function planChild({ entry: { record }, members }, feeRateSatVb) {
+    const parent = sumPackage(members, feeRateSatVb);
     const changeAddress = getChangeAddress();
     const target = {
       outputs: [],

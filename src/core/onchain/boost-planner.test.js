@@ -99,6 +99,14 @@ describe('replacement', () => {
     await assert.rejects(sendPlan(plan), { code: 'PLAN_STALE' });
   });
 
+  test('a plan is stale once a later payment depends on the original', async () => {
+    const { activityId, wallet, send, sendPlan } = await sendPayment();
+    const plan = await wallet.planBoost({ activityId, feeRateSatVb: 100 });
+    await send({ amountSat: 5000, recipientAddress: OTHER_RECIPIENT_ADDRESS });
+
+    await assert.rejects(sendPlan(plan), { code: 'PLAN_STALE' });
+  });
+
   test('a confirmed payment cannot be boosted', async () => {
     const { activityId, wallet, mineAndSync } = await sendPayment();
     await mineAndSync();
@@ -211,6 +219,25 @@ describe('child-pays-for-parent', () => {
     assert.equal(plan.packageFeeRateSatVb, 10);
     assert.deepEqual([getActivity(txid).kind, getActivity(txid).amountSat], ['cpfp', 0]);
     assert.equal(getState().balanceSat, 50_000 - plan.feeSat);
+  });
+
+  test('the child also pays for an unconfirmed grandparent', async () => {
+    const { wallet, regtestChain } = await startRegtestWallet();
+    const grandparentTxid = regtestChain.fundScript(FAUCET_SCRIPT, 90_000, { feeRateSatVb: 1 });
+    const parentTxid = regtestChain.submitTransaction(
+      encodeFaucetSpend({
+        coins: [{ txid: grandparentTxid, vout: 0, valueSat: 90_000 }],
+        outputs: [{ script: (await wallet.getReceiveAddress()).script, valueSat: 50_000 }],
+        feeRateSatVb: 2,
+      }),
+    );
+    await wallet.sync();
+
+    const plan = await wallet.planBoost({ activityId: `tx:${parentTxid}`, feeRateSatVb: 10 });
+
+    const members = [plan, ...[parentTxid, grandparentTxid].map(regtestChain.getTransaction)];
+    const sumField = (name) => members.reduce((total, member) => total + member[name], 0);
+    assert.equal(sumField('feeSat'), sumField('vsize') * 10);
   });
 
   test('a payment too small for the fee is helped by a confirmed coin', async () => {

@@ -1,4 +1,4 @@
-import { AUTOPILOT_STRATEGIES, MAX_AMOUNT_SAT } from '../constants.js';
+import { ADDRESS_TYPES, AUTOPILOT_STRATEGIES, MAX_AMOUNT_SAT } from '../constants.js';
 import { WalletError } from '../errors.js';
 import { getAddressScript } from './address-encoding.js';
 import {
@@ -39,6 +39,15 @@ export function selectCoins({
 }) {
   assertFeeRate(feeRateSatVb);
   assertAmount(amountSat);
+  if (!ADDRESS_TYPES.includes(changeAddressType)) {
+    throw new WalletError(
+      'ADDRESS_TYPE_UNKNOWN',
+      `changeAddressType ${changeAddressType} is unknown`,
+    );
+  }
+  if (!Array.isArray(utxos) || !utxos.every(isWellFormedUtxo)) {
+    throw new WalletError('UTXO_INVALID', 'utxos are not all coins with a valueSat and an address');
+  }
   const outputs = [{ script: getAddressScript(recipientAddress, network), valueSat: amountSat }];
   const target = { outputs, changeAddressType, feeRateSatVb };
   if (autopilotStrategy === null) {
@@ -169,6 +178,10 @@ function createSelection(target, initialUtxos) {
     getInputs: () => [...inputs],
     finish,
   };
+}
+
+function isWellFormedUtxo(utxo) {
+  return Number.isInteger(utxo?.valueSat) && utxo.valueSat >= 0 && typeof utxo.address === 'string';
 }
 
 /** A coin's address is the wallet's own, so its prefix tells the type with no decoding. */

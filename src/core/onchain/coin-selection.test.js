@@ -103,3 +103,11 @@ test('an amount that is not a whole number of satoshis is refused', () => {
     assert.throws(() => select([10_000], amountSat, 'largest'), { code: 'AMOUNT_INVALID' });
   }
 });
+
+test('an unknown strategy is refused', () => {
+  assert.throws(() => select([10_000], 1000, 'random'), { code: 'STRATEGY_UNKNOWN' });
+});
+
+test('a coin without a whole value is refused', () => {
+  assert.throws(() => select([NaN], 1000, 'largest'), { code: 'UTXO_INVALID' });
+});

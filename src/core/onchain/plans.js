@@ -1,6 +1,7 @@
 import { randomBytes } from '@noble/hashes/utils.js';
 
 import { WalletError } from '../errors.js';
+import { getActivityId } from './activities.js';
 import { getScriptAddress } from './address-encoding.js';
 import { NON_REPLACEABLE_SEQUENCE, REPLACEABLE_SEQUENCE } from './transaction-records.js';
 
@@ -79,6 +80,10 @@ export function assertPlanIsCurrent(plan, { walletId, history, utxos }) {
     const isPending = history.activitiesByTxid.get(plan.replacesTxid)?.status === 'pending';
     if (!isPending) throwStale(`replacesTxid ${plan.replacesTxid} is no longer pending`);
     const replacedRecord = history.entriesByTxid.get(plan.replacesTxid).record;
+    const unreviewedChild = replacedRecord.outputs
+      .map((_output, vout) => history.spendersByOutpoint.get(`${plan.replacesTxid}:${vout}`))
+      .find((child) => child && !plan.evictedActivityIds.includes(getActivityId(child.txid)));
+    if (unreviewedChild) throwStale(`the replacement would also evict ${unreviewedChild.txid}`);
     for (const outpoint of replacedRecord.inputs) availableOutpoints.add(outpoint);
   }
   if (plan.parentTxid && history.activitiesByTxid.get(plan.parentTxid)?.status !== 'pending') {

@@ -1,3 +1,4 @@
+import { createCoalescedTask } from '../lightning/coalesced-task.js';
 import { GAP_LIMIT, getChainKey } from './address-book.js';
 import { createAddressScanner } from './address-scanner.js';
 import { createServerChecks } from './server-checks.js';
@@ -22,8 +23,9 @@ export function createSynchronizer({ resendTransactions, ...context }) {
   const { state, store, chain, clock } = context;
   const serverChecks = createServerChecks(context);
   const scanner = createAddressScanner({ state, serverChecks });
-  const requestPriorityPass = coalesceCalls(runPriorityPass);
-  const requestRotationPass = coalesceCalls(runRotationPass);
+  const priorityPass = createCoalescedTask(runPriorityPass);
+  const rotationPass = createCoalescedTask(runRotationPass);
+  const rotationRequests = [];
   let syncCount = 0;
   let search = null;
   let isSearched = null;
@@ -66,7 +68,8 @@ export function createSynchronizer({ resendTransactions, ...context }) {
     if (isFirstScan) updateProgress('scan', { status: 'complete', progress: 1 });
   }
 
-  async function runRotationPass(requests) {
+  async function runRotationPass() {
+    const requests = rotationRequests.splice(0);
     const { rotationIndex } = state.getCheckpoint();
     const isFull = chain.client.hasSubscriptions || requests.some((request) => request.isFull);
     const isFresh = (entry) => requests.every((request) => request.isFresh(entry));
@@ -86,8 +89,9 @@ export function createSynchronizer({ resendTransactions, ...context }) {
     store.setState({ isSyncing: true });
     let errorCode = null;
     try {
-      await requestPriorityPass();
-      await requestRotationPass({ isFull, isFresh });
+      await priorityPass.run();
+      rotationRequests.push({ isFull, isFresh });
+      await rotationPass.run();
     } catch (error) {
       errorCode = getErrorCode(error);
       if (!state.getCheckpoint().isScanComplete) {
@@ -145,26 +149,4 @@ export function createSynchronizer({ resendTransactions, ...context }) {
 
 function getErrorCode(error) {
   return error?.name === 'WalletError' ? error.code : 'SYNC_FAILED';
-}
-
-/**
- * Returns a function that resolves after a run of `task` that began after the call. Calls that
- * wait for the same run share it, and `task` receives their arguments as a list.
- */
-function coalesceCalls(task) {
-  let lastRun = Promise.resolve();
-  let waitingRequests = null;
-  return function requestRun(request) {
-    if (waitingRequests === null) {
-      const requests = [];
-      waitingRequests = requests;
-      const startRun = () => {
-        waitingRequests = null;
-        return task(requests);
-      };
-      lastRun = lastRun.then(startRun, startRun);
-    }
-    waitingRequests.push(request);
-    return lastRun;
-  };
 }

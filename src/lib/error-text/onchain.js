@@ -5,7 +5,7 @@ const BOOST_UNAVAILABLE_MESSAGES = {
   noOutput: 'It left you no unspent coin to pay a higher fee from.',
   frozen: 'Its coin is frozen. Unfreeze the coin to boost it.',
   atMaximum: 'It already pays the highest fee rate that Holdfast allows.',
-  tooManyDescendants: 'Too many other pending payments depend on it.',
+  tooManyRelatives: 'Too many other pending payments are linked to it.',
 };
 
 export const onchainErrorText = {
