@@ -140,6 +140,8 @@ async function startPeer({
     getGraph: () => node.graph,
     isConnected: sockets.isConnected,
     signCommitment: node.signCommitment,
+    sendMessage: ({ nodeId: recipientId, typeId, payload }) =>
+      runStep(() => sockets.sendMessage(recipientId, typeId, payload)),
     setOnline,
     tick,
     async connect(address) {

@@ -44,9 +44,9 @@ export function createChainUpdates({
     manager.as_Confirm().transaction_unconfirmed(decodeTxid(txid));
   }
 
-  function updateTip({ height, hash, header }) {
-    if (chain.getTip()?.hash === hash) return;
-    chain.setValue('tip', { height, hash });
+  function updateTip({ height, hash, header, timeMs }) {
+    if (chain.getTip()?.hash === hash && chain.getHeight() === height) return;
+    chain.setValue('tip', { height, hash, timeMs });
     monitors.updateBestBlock(hexToBytes(header), height);
     manager.as_Confirm().best_block_updated(hexToBytes(header), height);
   }
@@ -74,15 +74,18 @@ export function createChainUpdates({
       chain.setValue('savingsScript', savingsScript);
       return getWatchList();
     },
-    /** Follows the order of LDK's own sync clients: removals, the tip, then confirmations. */
+    /**
+     * The tip comes last. After a long absence, LDK would otherwise time out a funding or an HTLC
+     * that the chain has long since settled.
+     */
     applyChainUpdate({ tip, unconfirmedTxids, confirmations, reserveTransactions }) {
       const orderedConfirmations = confirmations
         .map((entry) => ({ ...entry, transaction: parseTransaction(entry.transactionHex) }))
         .sort((first, second) => first.height - second.height || first.position - second.position);
-      reserve.setTransactions(reserveTransactions.map(parseTransaction));
+      if (reserveTransactions) reserve.setTransactions(reserveTransactions.map(parseTransaction));
       unconfirmedTxids.forEach(unconfirmTransaction);
-      updateTip(tip);
       orderedConfirmations.forEach(confirmTransaction);
+      updateTip(tip);
       return getWatchList();
     },
   };

@@ -7,7 +7,7 @@ import { getFreeCapacitySat } from './channel-opening.js';
 import { encodeChannelId } from './ldk-values.js';
 
 /** Decides on the channels that peers propose. It answers in the same step (LDK #5545). */
-export function createChannelAcceptance({ manager, monitors, peers, addRecord }) {
+export function createChannelAcceptance({ manager, monitors, records, peers, addRecord }) {
   const termsByTemporaryId = new Map();
 
   function getRefusal(event) {
@@ -45,7 +45,9 @@ export function createChannelAcceptance({ manager, monitors, peers, addRecord })
   function handlePending(event) {
     const temporaryId = encodeChannelId(event.former_temporary_channel_id);
     const terms = termsByTemporaryId.get(temporaryId);
-    if (terms) addRecord(event, terms);
+    // A peer can reuse the temporary id of a channel that we fund, which has its record by now.
+    if (!terms || records.get(encodeChannelId(event.channel_id))) return;
+    addRecord(event, terms);
     termsByTemporaryId.delete(temporaryId);
   }
 

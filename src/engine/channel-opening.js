@@ -11,6 +11,7 @@ import {
 import { hasAnchorOutputs, listLiveChannels } from './channel-details.js';
 import { createUserConfig } from './config.js';
 import { decodeChannelId, decodeTxid, encodeChannelId, readOption } from './ldk-values.js';
+import { getFundingScript } from './monitor-set.js';
 import { sanitizeText } from './text.js';
 import { listOutputsTo, parseTransaction } from './transactions.js';
 
@@ -30,6 +31,7 @@ export function getFreeCapacitySat(manager) {
  */
 export function createChannelOpening({
   manager,
+  monitors,
   chain,
   sockets,
   peers,
@@ -41,9 +43,7 @@ export function createChannelOpening({
 
   function findOpening(channelId) {
     const id = encodeChannelId(channelId);
-    return [...openings.values()].find(
-      ({ error, channelIds }) => !error && channelIds.includes(id),
-    );
+    return [...openings.values()].find((opening) => !opening.error && opening.channelId === id);
   }
 
   function waitForPeer(opening) {
@@ -72,17 +72,16 @@ export function createChannelOpening({
       createUserConfig(disputeDelayBlocks),
     );
     if (!result.is_ok()) return failOpening(opening, createPeerError(opening));
-    Object.assign(opening, { disputeDelayBlocks, channelIds: [encodeChannelId(result.res)] });
+    Object.assign(opening, { disputeDelayBlocks, channelId: encodeChannelId(result.res) });
   }
 
   function failOpening(opening, error) {
     if (opening.error) return;
     opening.error = error;
     opening.reject(error);
-    for (const channelId of opening.channelIds) {
-      const nodeId = hexToBytes(opening.nodeId);
-      manager.force_close_without_broadcasting_txn(decodeChannelId(channelId), nodeId, 'Cancelled');
-    }
+    if (opening.channelId === null) return;
+    const ids = [decodeChannelId(opening.channelId), hexToBytes(opening.nodeId)];
+    manager.force_close_without_broadcasting_txn(...ids, 'Cancelled');
   }
 
   function removeOpening(openId) {
@@ -98,8 +97,7 @@ export function createChannelOpening({
   }
 
   function handleAccepted(opening, event) {
-    const [channelId] = opening.channelIds;
-    const { details } = listLiveChannels(manager).find(({ id }) => id === channelId) ?? {};
+    const { details } = listLiveChannels(manager).find(({ id }) => id === opening.channelId) ?? {};
     if (!details) return;
     opening.forceCloseDelayBlocks = readOption(details.get_force_close_spend_delay());
     opening.request = {
@@ -125,6 +123,9 @@ export function createChannelOpening({
   }
 
   function handlePending(opening, event) {
+    // A peer chooses the id of a channel that it funds. Taking such a channel for ours would
+    // release the funding transaction without the peer's signature.
+    if (getFundingScript(monitors.get(opening.channelId)) !== opening.request?.outputScript) return;
     const { amountSat, disputeDelayBlocks, forceCloseDelayBlocks, fundingTransactionHex } = opening;
     const terms = { disputeDelayBlocks, forceCloseDelayBlocks, fundingTransactionHex };
     addRecord(event, { ...terms, capacitySat: amountSat, isOutbound: true });
@@ -142,7 +143,7 @@ export function createChannelOpening({
         throw new WalletError('CHAIN_NOT_SYNCED', 'the tip or the fee estimate is unknown');
       }
       peers.saveAddress(peer);
-      const opening = { openId, nodeId: peer.nodeId, amountSat, channelIds: [], error: null };
+      const opening = { openId, nodeId: peer.nodeId, amountSat, channelId: null, error: null };
       openings.set(openId, opening);
       logger.setPeerMessageListener(recordPeerMessage);
       const accepted = waitForPeer(opening);
@@ -157,13 +158,13 @@ export function createChannelOpening({
       }
       const { txid, vout } = checkFundingTransaction(transactionHex, opening.request);
       const result = manager.funding_transaction_generated(
-        decodeChannelId(opening.channelIds[0]),
+        decodeChannelId(opening.channelId),
         hexToBytes(opening.nodeId),
         hexToBytes(transactionHex),
       );
       if (!result.is_ok()) throw createFundingError(result.err.err);
       const channelId = ldk.ChannelId.constructor_v1_from_funding_txid(decodeTxid(txid), vout);
-      opening.channelIds.push(encodeChannelId(channelId));
+      opening.channelId = encodeChannelId(channelId);
       opening.fundingTransactionHex = transactionHex;
       return waitForPeer(opening);
     },

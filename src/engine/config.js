@@ -2,6 +2,7 @@ import * as ldk from 'lightningdevkit';
 
 import {
   CHANNEL_CONFIRMATION_COUNT,
+  CLOSING_FEE_MARGIN_SAT,
   DISPUTE_DELAY_BLOCKS,
   MAX_FORCE_CLOSE_DELAY_BLOCKS,
   MAX_TOTAL_CAPACITY_SAT,
@@ -39,6 +40,7 @@ export function createUserConfig(disputeDelayBlocks = DISPUTE_DELAY_BLOCKS) {
   limits.set_force_announced_channel_preference(true);
 
   const channel = ldk.ChannelConfig.constructor_default();
+  channel.set_force_close_avoidance_max_fee_satoshis(BigInt(CLOSING_FEE_MARGIN_SAT));
   channel.set_max_dust_htlc_exposure(
     ldk.MaxDustHTLCExposure.constructor_fixed_limit_msat(MAX_DUST_EXPOSURE_MSAT),
   );

@@ -95,8 +95,8 @@ export function createMonitorSet({ broadcaster, feeEstimator, logger, onAdded, o
       changeActiveMonitors((monitor) => monitor.best_block_updated(header, height, ...services));
     },
     rebroadcastClaims() {
-      for (const monitor of monitors.values()) {
-        if (monitor.has_pending_claims()) monitor.rebroadcast_pending_claims(...services);
+      for (const monitor of [...monitors.values()].filter(isMonitorActive)) {
+        monitor.rebroadcast_pending_claims(...services);
       }
     },
     broadcastCommitment(monitor) {
@@ -106,13 +106,12 @@ export function createMonitorSet({ broadcaster, feeEstimator, logger, onAdded, o
   };
 }
 
-/** Whether the monitor has a balance, a claim, or a transaction that a reorganization can undo. */
+/**
+ * Whether the monitor has a balance, or a transaction that a reorganization can undo. A pending
+ * claim does not count: LDK keeps one forever for an HTLC that the peer claimed before it expired.
+ */
 export function isMonitorActive(monitor) {
-  return (
-    monitor.get_claimable_balances().length > 0 ||
-    monitor.get_relevant_txids().length > 0 ||
-    Boolean(monitor.has_pending_claims())
-  );
+  return monitor.get_claimable_balances().length > 0 || monitor.get_relevant_txids().length > 0;
 }
 
 /** The outputs whose spends the monitor must see: { txid, vout, script }. */
@@ -124,4 +123,8 @@ export function listWatchedOutputs(monitor) {
       script: bytesToHex(output.get_b()),
     })),
   );
+}
+
+export function getFundingScript(monitor) {
+  return bytesToHex(monitor.get_funding_txo().get_b());
 }

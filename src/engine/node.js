@@ -13,6 +13,7 @@ import { createChannelOpening } from './channel-opening.js';
 import { createFeeBumper } from './fee-bumper.js';
 import { loadLdkContext } from './ldk-context.js';
 import { createEventCollector, encodeChannelId, readOutpoint } from './ldk-values.js';
+import { getFundingScript } from './monitor-set.js';
 import { createPeerDirectory } from './peer-directory.js';
 import { createReceiving } from './receiving.js';
 import { createSending } from './sending.js';
@@ -48,7 +49,7 @@ export function createNode({ network, keys, rows, faults, host }) {
       hasAnchors: hasAnchorOutputs(event.channel_type),
       fundingTxid: txid,
       fundingVout: vout,
-      fundingScript: bytesToHex(monitors.get(id).get_funding_txo().get_b()),
+      fundingScript: getFundingScript(monitors.get(id)),
       createdAtMs: host.getNowMs(),
     });
   }
@@ -60,9 +61,10 @@ export function createNode({ network, keys, rows, faults, host }) {
   const opening = createChannelOpening({ ...context, peers, reserve, addRecord });
   const acceptance = createChannelAcceptance({ ...context, peers, addRecord });
   const closing = createChannelClosing(context);
-  const sending = createSending({ ...context, router: routing.router, savePayment });
   const nodeSecretKey = context.keysManager.get_node_secret_key();
   const receiving = createReceiving({ ...context, nodeSecretKey, savePayment });
+  const { hasInvoice } = receiving;
+  const sending = createSending({ ...context, router: routing.router, hasInvoice, savePayment });
   const chainUpdates = createChainUpdates({ ...context, sweeper, reserve, sending });
   const eventHandlers = [
     routing,

@@ -16,9 +16,15 @@ const LDK_EXPIRY_SECONDS = 20 * 365 * 86_400;
 const HEIGHT_TOLERANCE_BLOCKS = 6;
 
 /** Creates invoices, and claims each of them once, in the step in which its payment arrives. */
-export function createReceiving(dependencies) {
-  const { storage, network, manager, monitors, nodeSecretKey, getNowMs, savePayment } =
-    dependencies;
+export function createReceiving({
+  storage,
+  network,
+  manager,
+  monitors,
+  nodeSecretKey,
+  getNowMs,
+  savePayment,
+}) {
   const invoices = storage.openTable('invoice');
 
   function createInvoice({
@@ -111,6 +117,7 @@ export function createReceiving(dependencies) {
 
   return {
     createInvoice,
+    hasInvoice: (paymentHash) => invoices.get(paymentHash) !== null,
     removeExpiredInvoices() {
       for (const paymentHash of invoices.listIds()) {
         const { isClaimed, expiresAtMs } = invoices.get(paymentHash);

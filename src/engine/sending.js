@@ -16,9 +16,17 @@ const MIN_PROBE_MSAT = 1000;
  * Pays invoices. The payment hash is the payment id, and a payment stays in the attempt table
  * until its preimage is known or none of its HTLCs can be claimed any more.
  */
-export function createSending(dependencies) {
-  const { storage, network, manager, monitors, router, nodeId, getNowMs, savePayment } =
-    dependencies;
+export function createSending({
+  storage,
+  network,
+  manager,
+  monitors,
+  router,
+  nodeId,
+  getNowMs,
+  hasInvoice,
+  savePayment,
+}) {
   const attempts = storage.openTable('attempt');
 
   function startPayment({ invoice: encoded, amountMsat: enteredAmountMsat, maxFeeMsat }) {
@@ -62,7 +70,10 @@ export function createSending(dependencies) {
     if (getNowMs() > expiresAtMs) {
       throw new WalletError('INVOICE_EXPIRED', `the invoice expired at ${expiresAtMs} ms`);
     }
-    if (payeeNodeId === nodeId) throw new WalletError('PAYMENT_TO_SELF', 'the payee is this node');
+    // Another node's invoice can carry the hash of one of ours.
+    if (payeeNodeId === nodeId || hasInvoice(paymentHash)) {
+      throw new WalletError('PAYMENT_TO_SELF', 'the payment would end at this node');
+    }
     if (amountMsat === null) {
       throw new WalletError(
         'INVOICE_AMOUNT_REQUIRED',

@@ -18,6 +18,7 @@ const LIGHTNING_INDEX = 535;
  * - paymentKeySeed, m/535'/c'/1': the input of `derivePaymentKey`.
  * - recoveryTagKey, m/535'/c'/2': encrypts the peer's address in a funding transaction.
  * - anchorReserveKey, m/84'/c'/535'/0/0: the fee reserve, a BIP84 address of account 535.
+ * - nodeId: public. It is kept with the keys, so that a start needs no curve arithmetic.
  *
  * Funds depend on these paths: they can never change.
  */
@@ -33,7 +34,7 @@ export function deriveEngineKeys(seed, network) {
   };
   lightningRoot.wipePrivateData();
   root.wipePrivateData();
-  return keys;
+  return { ...keys, nodeId: deriveNodeId(keys) };
 }
 
 /**

@@ -20,11 +20,23 @@ export const MAX_INVOICE_EXPIRY_SECONDS = 30 * 86_400;
 /** The size of a BOLT11 description field. */
 export const MAX_DESCRIPTION_BYTES = 639;
 
+/** Paid above the Normal fee, at most, so that a peer with a higher estimate does not force-close. */
+export const CLOSING_FEE_MARGIN_SAT = 300;
+// With a P2WPKH output for the wallet, and a 34-byte script for the peer.
+const CLOSING_TRANSACTION_VSIZE = 182;
+
 const BASE_FEE_LIMIT_MSAT = 50_000;
 
 /** The routing fee limit: 1% of `amountMsat` plus 50 sats. */
 export function getMaxFeeMsat(amountMsat) {
   return Math.floor(amountMsat / 100) + BASE_FEE_LIMIT_MSAT;
+}
+
+/** The most that the cooperative close of a channel that the wallet funded costs. The peer may pick it. */
+export function getMaxClosingFeeSat({ halfHourSatVb }) {
+  // LDK's lowest fee rate is 253 sat/kW, a little above 1 sat/vB.
+  const feeRateSatVb = Math.max(halfHourSatVb, 1.012);
+  return Math.ceil(feeRateSatVb * CLOSING_TRANSACTION_VSIZE) + CLOSING_FEE_MARGIN_SAT;
 }
 
 /** What the next anchor channel's funding transaction adds to a reserve of `anchorReserveSat`. */

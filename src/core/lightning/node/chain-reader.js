@@ -1,16 +1,23 @@
 import { computeMerkleRoot, parseBlockHeader } from '../../chain/block-header.js';
 import { WalletError } from '../../errors.js';
 
-// A header is proof only if it was expensive to make. A mainnet hash has begun with at least 76
-// zero bits since 2021; 18 hex digits (72 bits) leave room for a deep fall in difficulty.
+// A header is proof only if it was expensive to make. 72 zero bits are a difficulty of about
+// 10^12, which mainnet passed in 2017.
 const HASH_PREFIXES = { mainnet: '0'.repeat(18), regtest: '' };
 // Anyone can pay the reserve address. Older transactions than these are not read.
 const MAX_RESERVE_TRANSACTION_COUNT = 200;
+// Consensus lets a block's timestamp run this far ahead.
+const MAX_BLOCK_TIME_ERROR_MS = 2 * 3_600_000;
 
-/** Reads, and checks, what the chain up to `tip` ({ height, hash }) holds for the engine. */
+/**
+ * Reads, and checks, what the chain up to `tip` ({ height, hash }) holds for the engine. A lookup
+ * that fails is only noted, for `checkComplete`: a peer can flood a script until the server
+ * refuses its history, and that must not hide the spend of another output.
+ */
 export function createChainReader({ client, network, tip }) {
   const headers = new Map();
   const checkedItems = new Set();
+  const lookupErrors = [];
   const isConfirmed = (entry) => entry && entry.height !== null && entry.height <= tip.height;
 
   async function readHeader(height) {
@@ -21,6 +28,16 @@ export function createChainReader({ client, network, tip }) {
       throw createProofError(`the header at height ${height} has too little work`);
     }
     return { header, ...fields };
+  }
+
+  async function readTip() {
+    const { header, hash, timeMs } = await readHeader(tip.height);
+    if (hash !== tip.hash) throw createReorganizationError();
+    return { ...tip, header, timeMs };
+  }
+
+  async function isInChain(height, hash) {
+    return height <= tip.height && (await readHeader(height)).hash === hash;
   }
 
   async function readConfirmation({ txid, height }) {
@@ -36,6 +53,21 @@ export function createChainReader({ client, network, tip }) {
     return { transactionHex, height, blockHash: hash, header, position };
   }
 
+  function tolerateFailure(lookup) {
+    return lookup.catch((error) => {
+      lookupErrors.push(error);
+      return null;
+    });
+  }
+
+  async function readScriptTransactions(script) {
+    const [status] = await client.getScriptStatuses([script]);
+    if (status === null) return [];
+    const history = (await client.getScriptHistory(script)).filter(isConfirmed);
+    const txids = history.slice(-MAX_RESERVE_TRANSACTION_COUNT).map(({ txid }) => txid);
+    return client.getTransactions(txids);
+  }
+
   /** Keeps the items that this reader has not looked up yet. */
   function selectUnchecked(items) {
     return items.filter(({ txid, vout }) => {
@@ -45,10 +77,16 @@ export function createChainReader({ client, network, tip }) {
   }
 
   return {
-    async readTip() {
-      const { header, hash } = await readHeader(tip.height);
-      if (hash !== tip.hash) throw createReorganizationError();
-      return { ...tip, header };
+    readTip,
+    /**
+     * Throws for a server that is behind `knownTip`: a lag of even one block can undo a
+     * confirmation, and LDK closes a channel that loses its funding. A lower tip that is clearly
+     * newer passes, or one false height from an earlier server would stop the sync for good.
+     */
+    async checkProgress(knownTip) {
+      if (knownTip === null || tip.height >= knownTip.height) return;
+      if ((await readTip()).timeMs > knownTip.timeMs + MAX_BLOCK_TIME_ERROR_MS) return;
+      throw new WalletError('CHAIN_NOT_SYNCED', `the server is behind, at height ${tip.height}`);
     },
     /** Throws unless everything read so far belongs to the chain that ends in `tip`. */
     async checkTip() {
@@ -58,11 +96,11 @@ export function createChainReader({ client, network, tip }) {
     async findUnconfirmedTxids({ tip: knownTip, confirmations }) {
       if (confirmations.length === 0 || knownTip.hash === tip.hash) return [];
       if ((await readHeader(tip.height)).previousHash === knownTip.hash) return [];
-      if ((await readHeader(knownTip.height)).hash === knownTip.hash) return [];
-      const blocks = await Promise.all(confirmations.map(({ height }) => readHeader(height)));
-      return confirmations
-        .filter(({ blockHash }, index) => blocks[index].hash !== blockHash)
-        .map(({ txid }) => txid);
+      if (await isInChain(knownTip.height, knownTip.hash)) return [];
+      const results = await Promise.all(
+        confirmations.map(({ height, blockHash }) => isInChain(height, blockHash)),
+      );
+      return confirmations.filter((_, index) => !results[index]).map(({ txid }) => txid);
     },
     /** The confirmed transactions that are watched, or that spend a watched output. */
     async findConfirmations({ transactions, outputs }) {
@@ -70,22 +108,21 @@ export function createChainReader({ client, network, tip }) {
         const status = await client.getTransactionStatus({ txid, script });
         return status && { txid, height: status.height };
       };
-      const entries = await Promise.all([
+      const lookups = [
         ...selectUnchecked(transactions).map(readStatus),
         ...selectUnchecked(outputs).map((output) => client.getOutputSpend(output)),
-      ]);
-      const entriesByTxid = new Map(
-        entries.filter(isConfirmed).map((entry) => [entry.txid, entry]),
+      ];
+      const entries = (await Promise.all(lookups.map(tolerateFailure))).filter(isConfirmed);
+      const uniqueEntries = [...new Map(entries.map((entry) => [entry.txid, entry])).values()];
+      const confirmations = await Promise.all(
+        uniqueEntries.map(readConfirmation).map(tolerateFailure),
       );
-      return Promise.all([...entriesByTxid.values()].map(readConfirmation));
+      return confirmations.filter(Boolean);
     },
-    /** The confirmed transactions that pay or spend `script`, as hex. */
-    async readScriptTransactions(script) {
-      const [status] = await client.getScriptStatuses([script]);
-      if (status === null) return [];
-      const history = (await client.getScriptHistory(script)).filter(isConfirmed);
-      const txids = history.slice(-MAX_RESERVE_TRANSACTION_COUNT).map(({ txid }) => txid);
-      return client.getTransactions(txids);
+    /** The confirmed transactions that pay or spend `script`, as hex, or null after a failure. */
+    readScriptTransactions: (script) => tolerateFailure(readScriptTransactions(script)),
+    checkComplete() {
+      if (lookupErrors.length > 0) throw lookupErrors[0];
     },
   };
 }

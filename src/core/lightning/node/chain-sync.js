@@ -1,5 +1,6 @@
 import { WalletError } from '../../errors.js';
 import { createSerialQueue } from '../../scheduling.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { createChainReader } from './chain-reader.js';
 
 /** With an older view of the chain, the node could accept an HTLC that has already expired. */
@@ -8,10 +9,7 @@ const MAX_POLL_AGE_MS = 30_000;
 
 /** Brings the engine to the tip after every poll of `chain`, and broadcasts its transactions. */
 export function createChainSync({ session, chain, clock, network, getSavingsScript, onPassEnd }) {
-  const enqueuePass = createSerialQueue();
   const enqueueBroadcast = createSerialQueue();
-  let queuedPass = null;
-  let lastPass = Promise.resolve();
   let syncedTipHash = null;
   let syncedAtMs = null;
   let hasFailedBroadcast = false;
@@ -22,8 +20,7 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
     timeMs !== null && Math.abs(clock.now() - timeMs) < maxAgeMs;
   const isSynced = () => isRecent(syncedAtMs, MAX_CHAIN_AGE_MS);
 
-  async function applyChain(tip, firstWatchList) {
-    const reader = createChainReader({ client: chain.client, network, tip });
+  async function applyChain(reader, firstWatchList) {
     const [tipWithHeader, unconfirmedTxids, reserveTransactions] = await Promise.all([
       reader.readTip(),
       reader.findUnconfirmedTxids(firstWatchList),
@@ -48,40 +45,34 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
     if (tip === null) return;
     const savingsScript = await getSavingsScript();
     const watchList = await session.call('beginChainSync', { feeEstimate, savingsScript });
-    // A lag of even one block can undo a confirmation, and LDK closes a channel that loses its funding.
-    if (tip.height < (watchList.tip?.height ?? 0)) {
-      throw new WalletError('CHAIN_NOT_SYNCED', `the server is behind, at height ${tip.height}`);
-    }
+    const reader = createChainReader({ client: chain.client, network, tip });
+    await reader.checkProgress(watchList.tip);
     const isNewTip = tip.hash !== syncedTipHash;
-    if (isNewTip) await applyChain(tip, watchList);
+    if (isNewTip) await applyChain(reader, watchList);
     if (isNewTip || hasFailedBroadcast) {
       hasFailedBroadcast = false;
       await session.call('finishChainSync');
     }
+    reader.checkComplete();
     syncedTipHash = tip.hash;
     syncedAtMs = lastOnlineAtMs;
   }
 
-  /** Passes run one at a time, and the requests that arrive during one share the next. */
-  function requestPass() {
-    queuedPass ??= enqueuePass(async () => {
-      queuedPass = null;
-      if (isClosed) return;
-      try {
-        await runPass();
-      } catch {
-        // The next poll repeats the whole pass; until one succeeds, `isSynced` tells.
-        syncedTipHash = null;
-      }
-      if (!isClosed) onPassEnd();
-    });
-    lastPass = queuedPass;
-  }
+  const passes = createCoalescedTask(async () => {
+    if (isClosed) return;
+    try {
+      await runPass();
+    } catch {
+      // The next poll repeats the whole pass; until one succeeds, `isSynced` tells.
+      syncedTipHash = null;
+    }
+    if (!isClosed) onPassEnd();
+  });
 
   /** Polls the server, syncs, and sends the transactions that follow from it. Never rejects. */
   async function sync() {
     await chain.refresh();
-    await lastPass;
+    await passes.waitUntilIdle();
     await enqueueBroadcast(() => {});
   }
 
@@ -103,13 +94,13 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
     isSynced,
     sync,
     start() {
-      unsubscribe = chain.onChange(requestPass);
+      unsubscribe = chain.onChange(passes.run);
       const { status, lastOnlineAtMs } = chain.store.getState();
-      if (status === 'online' && isRecent(lastOnlineAtMs, MAX_POLL_AGE_MS)) requestPass();
+      if (status === 'online' && isRecent(lastOnlineAtMs, MAX_POLL_AGE_MS)) passes.run();
       else chain.refresh();
     },
     async waitUntilSynced() {
-      if (!isSynced()) await lastPass;
+      if (!isSynced()) await passes.waitUntilIdle();
       if (!isSynced()) await sync();
       if (!isSynced())
         throw new WalletError('CHAIN_NOT_SYNCED', 'the chain sync has not succeeded');

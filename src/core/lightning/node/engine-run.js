@@ -10,7 +10,7 @@ import { ROUTING_ROW_PREFIX, TICK_INTERVAL_MS } from './protocol.js';
 const MAX_UNANSWERED_TICK_COUNT = 6;
 
 /** One engine instance, from its start to its end, with its sockets, chain sync and timer. */
-export function createEngineRun({ options, nodeId, onSnapshot, onEvent, onSyncChange, onFailure }) {
+export function createEngineRun({ options, onSnapshot, onEvent, onSyncChange, onFailure }) {
   const { network, keys, installationId, database, routingDatabase, connectTcp } = options;
   const snapshotChanges = createEmitter();
   const routingTasks = new Set();
@@ -102,9 +102,9 @@ export function createEngineRun({ options, nodeId, onSnapshot, onEvent, onSyncCh
     chainSync,
     getSnapshot: () => snapshot,
     async start(faults) {
+      const { nodeId, nodeSeed, paymentKeySeed, anchorReserveKey } = keys;
       rowsRead = readEngineRows({ database, owner: { installationId, nodeId, network } });
       const [rows] = await Promise.all([rowsRead, session.loaded]);
-      const { nodeSeed, paymentKeySeed, anchorReserveKey } = keys;
       const engineKeys = { nodeSeed, paymentKeySeed, anchorReserveKey };
       await session.call('start', { network, keys: engineKeys, rows, faults });
       if (isClosed) throw createInterruptionError();

@@ -1,5 +1,4 @@
 import { createEmitter } from '../../emitter.js';
-import { deriveNodeId } from '../keys.js';
 import { createChannelFlow } from './channel-flow.js';
 import { createEngineRun } from './engine-run.js';
 import { createPaymentFlow } from './payment-flow.js';
@@ -25,7 +24,6 @@ const EMPTY_SNAPSHOT = {
 export function createEngineLightningNode(options) {
   const { keys, database, clock } = options;
   const events = createEmitter();
-  let nodeId = null;
   let snapshot = EMPTY_SNAPSHOT;
   let wasChainSynced = false;
 
@@ -34,7 +32,6 @@ export function createEngineLightningNode(options) {
     createRun: ({ onFailure }) =>
       createEngineRun({
         options,
-        nodeId: getNodeId(),
         onSnapshot: handleSnapshot,
         onEvent: emitEvent,
         onSyncChange: handleSyncChange,
@@ -43,11 +40,6 @@ export function createEngineLightningNode(options) {
     onStatusChange: handleStatusChange,
   });
   const { waitForRun } = supervisor;
-
-  function getNodeId() {
-    nodeId ??= deriveNodeId(keys);
-    return nodeId;
-  }
 
   function isChainSynced() {
     return supervisor.getRun()?.chainSync.isSynced() ?? false;
@@ -88,7 +80,7 @@ export function createEngineLightningNode(options) {
     onEvent: events.subscribe,
     getState: () => ({
       ...supervisor.getStatus(),
-      nodeId: getNodeId(),
+      nodeId: keys.nodeId,
       blockHeight: snapshot.blockHeight,
       isChainSynced: isChainSynced(),
       routing: snapshot.routing,

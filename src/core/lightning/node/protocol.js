@@ -23,6 +23,7 @@ const hash = createHexSchema(32);
 const header = createHexSchema(80);
 const height = createIntegerSchema(0, 499_999_999);
 const id = createIntegerSchema(0);
+const timeMs = createIntegerSchema(0);
 // LDK panics on a public key that is not a point of the curve.
 const nodeId = v.pipe(
   v.string(),
@@ -81,12 +82,12 @@ const METHOD_PARAMETERS = {
     ),
   },
   applyChainUpdate: {
-    tip: v.object({ height, hash, header }),
+    tip: v.object({ height, hash, header, timeMs }),
     unconfirmedTxids: v.array(hash),
     confirmations: v.array(
       v.object({ transactionHex, height, blockHash: hash, header, position: height }),
     ),
-    reserveTransactions: v.array(transactionHex),
+    reserveTransactions: v.nullable(v.array(transactionHex)),
   },
   finishChainSync: {},
   reportBroadcast: { txid: hash, isConflicted: v.boolean() },
@@ -113,7 +114,7 @@ const HOST_MESSAGE = v.object({
   id: v.nullable(id),
   method: v.picklist(Object.keys(METHOD_PARAMETERS)),
   params: v.unknown(),
-  nowMs: id,
+  nowMs: timeMs,
 });
 
 const OUTPUT = v.variant('type', [

@@ -1,0 +1,58 @@
+import { EventEmitter } from 'node:events';
+
+import TcpSocket from 'react-native-tcp-socket';
+
+import { connectTcp } from './tcp.js';
+
+jest.mock('react-native-tcp-socket', () => ({ createConnection: jest.fn() }));
+
+function openConnection() {
+  const socket = Object.assign(new EventEmitter(), {
+    setNoDelay: jest.fn(),
+    write: jest.fn(),
+    destroy: jest.fn(),
+  });
+  TcpSocket.createConnection.mockImplementation((_options, onConnect) =>
+    socket.once('connect', onConnect),
+  );
+  const handlers = { onOpen: jest.fn(), onData: jest.fn(), onClose: jest.fn() };
+  return {
+    socket,
+    handlers,
+    connection: connectTcp({ host: 'peer.example', port: 9735, ...handlers }),
+  };
+}
+
+test('carries bytes both ways, with no delay', () => {
+  const { socket, handlers, connection } = openConnection();
+
+  socket.emit('connect');
+  connection.write(Uint8Array.of(1));
+  socket.emit('data', Uint8Array.of(2));
+
+  expect(socket.setNoDelay).toHaveBeenCalledWith(true);
+  expect(handlers.onOpen).toHaveBeenCalledTimes(1);
+  expect(socket.write).toHaveBeenCalledWith(Uint8Array.of(1));
+  expect(handlers.onData).toHaveBeenCalledWith(Uint8Array.of(2));
+});
+
+test('an error and the close after it are reported once, and later writes are dropped', () => {
+  const { socket, handlers, connection } = openConnection();
+
+  socket.emit('error', new Error('reset'));
+  socket.emit('close');
+  connection.write(Uint8Array.of(1));
+
+  expect(handlers.onClose).toHaveBeenCalledTimes(1);
+  expect(socket.write).not.toHaveBeenCalled();
+});
+
+test('nothing is reported after close()', () => {
+  const { socket, handlers, connection } = openConnection();
+
+  connection.close();
+  for (const eventName of ['connect', 'data', 'close']) socket.emit(eventName);
+
+  expect(socket.destroy).toHaveBeenCalled();
+  for (const handler of Object.values(handlers)) expect(handler).not.toHaveBeenCalled();
+});
