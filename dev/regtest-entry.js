@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createApplication } from '../src/core/application.js';
+import { createPriceClient } from '../src/core/prices/price-client.js';
 import { appState } from '../src/native/app-state.js';
 import { clipboard } from '../src/native/clipboard.js';
 import { haptics } from '../src/native/haptics.js';
@@ -28,6 +29,7 @@ export async function createRegtestApplication(origin) {
     ...createFakePhoneServices(),
     ...regtest.services,
     fetch: regtest.fetch,
+    priceClient: createPriceClient({ fetch: regtest.fetch }),
     cacheStorage: createScopedCacheStorage(`regtest-${regtest.chainId}.`),
     hardwareSigner: createFakeHardwareSigner({ isAutoApproving: false }),
     merchantSource: createDevMerchantSource(),

@@ -1,4 +1,5 @@
 import Usb from 'lucide-react-native/icons/usb';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '../../src/components/common/chip.js';
@@ -16,22 +17,25 @@ const SWITCHES = [
   { title: 'Hidden wallet', field: 'passphrase', onValue: TEST_PASSPHRASE, offValue: '' },
 ];
 
+function describePrompt({ type, address, outputs, feeSat }) {
+  if (type === 'address') return address;
+  const outputLines = outputs.map((output) => `${output.amountSat} sats to ${output.address}`);
+  return [...outputLines, `Fee ${feeSat} sats`].join('\n');
+}
+
 /** The fake Ledger's screen and buttons, while it waits for an answer. */
 export function LedgerPrompt({ signer }) {
   const prompt = useStore(signer.store, (state) => state.prompt);
   if (!prompt) return null;
-  const lines = Object.entries(prompt).map(
-    ([name, value]) => `${name}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
-  );
   return (
-    <>
-      <Notice icon={Usb} title="The Ledger shows" message={lines.join('\n')} />
+    <View style={styles.prompt}>
+      <Notice icon={Usb} title="The Ledger shows" message={describePrompt(prompt)} />
       <ChipRow>
         <Chip label="Approve" isSelected onPress={signer.approve} />
         <Chip label="Reject" onPress={signer.reject} />
         <Chip label="Unplug" onPress={signer.disconnect} />
       </ChipRow>
-    </>
+    </View>
   );
 }
 
@@ -50,3 +54,7 @@ export function LedgerControls({ signer }) {
     </PanelSection>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { gap: 6, paddingHorizontal: 20, paddingBottom: 12 },
+});

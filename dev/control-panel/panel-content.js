@@ -82,8 +82,8 @@ export function PanelContent({ application, regtest, trailing }) {
         </View>
         {trailing}
       </View>
+      <LedgerPrompt signer={hardwareSigner} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <LedgerPrompt signer={hardwareSigner} />
         {(!hasWallet || demo.isPending) && (
           <GlassButton
             label="Load demo wallet"

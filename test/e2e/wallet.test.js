@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
+import { REGTEST_ELECTRUM_URL } from '../../dev/regtest/client.js';
 import { findFreePort } from '../../dev/regtest/free-port.js';
 import { createPayeeAddress } from '../../dev/regtest/payee-address.js';
 import { waitUntil } from '../../dev/wait-until.js';
@@ -216,15 +217,38 @@ describe('a new wallet', () => {
   });
 });
 
-test('the demo wallet is one tap away', async () => {
-  const { app, panel, problems } = await openDevEntry({ browser, webUrl: environment.webUrl });
+describe('the demo wallet', () => {
+  let app, panel, problems;
 
-  await panel.press('Load demo wallet');
-  await panel.waitForText('The demo wallet is ready');
+  before(async () => {
+    ({ app, panel, problems } = await openDevEntry({ browser, webUrl: environment.webUrl }));
+  });
 
-  await app.getControl(/^Split with Sam, \+21,000 sats/).waitFor();
-  const rows = await listActivityRows(app);
-  assert.match(rows[0], /^Gift for Ana, −150,000 sats, Pending/);
-  assert.match(rows[2], /^Flat white, −4,200 sats/);
-  assert.deepEqual(problems, []);
+  test('is one tap away', async () => {
+    await panel.press('Load demo wallet');
+    await panel.waitForText('The demo wallet is ready');
+    await app.getControl(/^Split with Sam, \+21,000 sats/).waitFor();
+
+    const rows = await listActivityRows(app);
+    assert.match(rows[0], /^Gift for Ana, −150,000 sats, Pending/);
+    assert.match(rows[2], /^Flat white, −4,200 sats/);
+  });
+
+  test('moves to an Electrum server, and sees its pending payment confirm there', async () => {
+    await app.press('Settings', 'tab');
+    await app.press(/^Server/);
+    await app.fill('Server address', REGTEST_ELECTRUM_URL);
+    await app.press('Test server');
+    await app.press('Trust this certificate');
+    await app.press('Use this server');
+    await app.enterPin();
+    await app.waitForText(/^Electrum · Block/);
+    await app.press('Back');
+    await app.press('Home', 'tab');
+
+    chain.mineBlocks(1);
+
+    await app.getControl(/^Gift for Ana, −150,000 sats, \d/).waitFor();
+    assert.deepEqual(problems, []);
+  });
 });
