@@ -4,6 +4,7 @@ import * as ldk from 'lightningdevkit';
 import { listLiveChannels } from '../../src/engine/channel-details.js';
 import {
   decodeChannelId,
+  decodeTxid,
   encodeChannelId,
   readOutpoint,
   unwrapResult,
@@ -15,6 +16,15 @@ export function createPeerChannels({ chain, manager, broadcaster, configOptions 
   const openings = new Map();
 
   function fundChannel(event) {
+    const { claimedOutput } = openings.get(encodeChannelId(event.temporary_channel_id));
+    if (claimedOutput) {
+      const outpoint = ldk.OutPoint.constructor_new(
+        decodeTxid(claimedOutput.txid),
+        claimedOutput.vout,
+      );
+      const ids = [event.temporary_channel_id, event.counterparty_node_id];
+      return manager.unsafe_manual_funding_transaction_generated(...ids, outpoint);
+    }
     const txid = chain.fundScript(
       bytesToHex(event.output_script),
       Number(event.channel_value_satoshis),
@@ -31,13 +41,17 @@ export function createPeerChannels({ chain, manager, broadcaster, configOptions 
 
   return {
     methods: {
-      /** Resolves with { channelId, fundingTxid } once the funding is in the mempool. */
+      /**
+       * Resolves with { channelId, fundingTxid } once the funding is in the mempool. With
+       * `claimedOutput` ({ txid, vout }), the peer names that as the funding and pays nothing.
+       */
       async openChannel({
         nodeId,
         amountSat,
         pushSat = 0,
         isAnnounced = false,
         temporaryChannelId,
+        claimedOutput,
       }) {
         const config = createPeerConfig({ ...configOptions, isAnnounced });
         const proposedId = temporaryChannelId ? decodeChannelId(temporaryChannelId) : null;
@@ -50,7 +64,9 @@ export function createPeerChannels({ chain, manager, broadcaster, configOptions 
           config,
         );
         const temporaryId = encodeChannelId(unwrapResult(result, `opening a channel to ${nodeId}`));
-        return new Promise((resolve, reject) => openings.set(temporaryId, { resolve, reject }));
+        return new Promise((resolve, reject) =>
+          openings.set(temporaryId, { resolve, reject, claimedOutput }),
+        );
       },
       listChannels: () =>
         listLiveChannels(manager).map(({ details, htlcs, ...channel }) => ({

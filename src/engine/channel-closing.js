@@ -1,4 +1,4 @@
-import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as ldk from 'lightningdevkit';
 
 import { WalletError } from '../core/errors.js';
@@ -115,7 +115,8 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     handleEvent(event) {
       if (!(event instanceof ldk.Event_ChannelClosed)) return;
       const record = records.get(encodeChannelId(event.channel_id));
-      if (record && record.closeReason === null) {
+      const isOwnPeer = record?.peerNodeId === bytesToHex(event.counterparty_node_id);
+      if (isOwnPeer && record.closeReason === null) {
         records.update(record.id, { closeReason: getCloseReason(event.reason, record) });
       }
     },

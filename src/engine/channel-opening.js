@@ -129,7 +129,6 @@ export function createChannelOpening({
     const { amountSat, disputeDelayBlocks, forceCloseDelayBlocks, fundingTransactionHex } = opening;
     const terms = { disputeDelayBlocks, forceCloseDelayBlocks, fundingTransactionHex };
     addRecord(event, { ...terms, capacitySat: amountSat, isOutbound: true });
-    if (opening.request.reserveOutput) reserve.allowRelease();
     removeOpening(opening.openId);
     opening.resolve(encodeChannelId(event.channel_id));
   }

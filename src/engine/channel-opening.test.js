@@ -6,7 +6,7 @@ import { RawTx } from '@scure/btc-signer';
 
 import { createTestNetwork } from '../../dev/lightning/test-network.js';
 import { waitUntil } from '../../dev/wait-until.js';
-import { decodeRawTransaction } from '../core/chain/transaction-bytes.js';
+import { decodeRawTransaction, getTransactionId } from '../core/chain/transaction-bytes.js';
 import { ANCHOR_RESERVE_SAT, MAX_TOTAL_CAPACITY_SAT } from '../core/lightning/limits.js';
 
 function startOpening({ wallet, peer }, parameters = {}) {
@@ -137,6 +137,31 @@ test('nothing is broadcast when the peer leaves before it has signed', async (t)
 
   assert.deepEqual(chain.getMempoolTxids(), []);
   assert.deepEqual(wallet.node.listChannels(), []);
+});
+
+test('a peer that claims our funding outpoint cannot make us broadcast it (LDK #5562)', async (t) => {
+  const network = await createTestNetwork(t);
+  const { wallet, chain } = network;
+  const { nodeId } = wallet.node.getState();
+  const otherPeer = await network.addPeer();
+  await wallet.node.approvePeer(otherPeer.address);
+  await waitUntil(() => otherPeer.isConnected(nodeId));
+  async function createFundingTransaction(request) {
+    const transactionHex = wallet.createFundingTransaction(request);
+    const claimedOutput = { txid: getTransactionId(transactionHex), vout: 0 };
+    await otherPeer.openChannel({ nodeId, amountSat: 100_000, claimedOutput });
+    return transactionHex;
+  }
+
+  const error = await startOpening(network, { createFundingTransaction }).catch((reason) => reason);
+  await network.mineBlocks(1, { isEmpty: true });
+
+  assert.notEqual(error.code, 'ENGINE_INTERRUPTED');
+  assert.deepEqual(chain.getMempoolTxids(), []);
+  assert.deepEqual(
+    wallet.node.listChannels().map(({ isOutbound }) => isOutbound),
+    [false],
+  );
 });
 
 test('a failure of the funding callback frees the capacity', async (t) => {

@@ -79,7 +79,14 @@ export function loadLdkContext({ network, keys, rows, isManagerDiscarded, host }
     .loadMonitors({ entropySource, signerProvider, monitorServices })
     .forEach(monitors.restore);
 
-  const routing = createRouting({ network, logger: ldkLogger, entropySource, getNowMs, host });
+  const routing = createRouting({
+    network,
+    logger: ldkLogger,
+    entropySource,
+    getNowMs,
+    host,
+    isPeerConnected: (nodeId) => sockets.isConnected(nodeId),
+  });
   setFault({ kind: 'manager', id: '' });
   const { manager, saveManager } = loadManager({
     storage,

@@ -42,11 +42,13 @@ export function createNode({ network, keys, rows, faults, host }) {
   function addRecord(event, terms) {
     const id = encodeChannelId(event.channel_id);
     const { txid, vout } = readOutpoint(event.funding_txo);
+    const hasAnchors = hasAnchorOutputs(event.channel_type);
+    if (hasAnchors) reserve.allowRelease();
     records.add({
       ...terms,
       id,
       peerNodeId: bytesToHex(event.counterparty_node_id),
-      hasAnchors: hasAnchorOutputs(event.channel_type),
+      hasAnchors,
       fundingTxid: txid,
       fundingVout: vout,
       fundingScript: getFundingScript(monitors.get(id)),
@@ -64,7 +66,7 @@ export function createNode({ network, keys, rows, faults, host }) {
   const nodeSecretKey = context.keysManager.get_node_secret_key();
   const receiving = createReceiving({ ...context, nodeSecretKey, savePayment });
   const { hasInvoice } = receiving;
-  const sending = createSending({ ...context, router: routing.router, hasInvoice, savePayment });
+  const sending = createSending({ ...context, hasInvoice, savePayment });
   const chainUpdates = createChainUpdates({ ...context, sweeper, reserve, sending });
   const eventHandlers = [
     routing,

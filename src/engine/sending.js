@@ -4,6 +4,7 @@ import * as ldk from 'lightningdevkit';
 
 import { WalletError } from '../core/errors.js';
 import { getMaxFeeMsat } from '../core/lightning/limits.js';
+import { isRoutingLoading } from '../core/lightning/node/protocol.js';
 import { listLiveChannels } from './channel-details.js';
 import { createRecipientFields, createRouteParameters, readInvoice } from './invoice-reader.js';
 import { readNumberOption, readOption } from './ldk-values.js';
@@ -21,7 +22,7 @@ export function createSending({
   network,
   manager,
   monitors,
-  router,
+  routing,
   nodeId,
   getNowMs,
   hasInvoice,
@@ -106,7 +107,9 @@ export function createSending({
     const parameters = createRouteParameters(invoice, limits);
     const firstHops = manager.list_usable_channels();
     const inFlightHtlcs = manager.compute_inflight_htlcs();
-    return router.find_route(hexToBytes(nodeId), parameters, firstHops, inFlightHtlcs).is_ok();
+    return routing.router
+      .find_route(hexToBytes(nodeId), parameters, firstHops, inFlightHtlcs)
+      .is_ok();
   }
 
   function finishPayment(paymentHash, eventType, outcome) {
@@ -127,7 +130,8 @@ export function createSending({
     if (reason === ldk.PaymentFailureReason.LDKPaymentFailureReason_RecipientRejected) {
       return 'PAYMENT_REJECTED';
     }
-    return manager.list_usable_channels().length === 0 ? 'PEER_OFFLINE' : 'NO_ROUTE';
+    if (manager.list_usable_channels().length === 0) return 'PEER_OFFLINE';
+    return isRoutingLoading(routing.getState()) ? 'ROUTING_NOT_READY' : 'NO_ROUTE';
   }
 
   function markFailed(paymentHash, reason) {

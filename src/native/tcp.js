@@ -9,7 +9,7 @@ export function connectTcp({ host, port, onOpen, onData, onClose }) {
   const socket = TcpSocket.createConnection({ host, port }, handleConnect);
 
   function handleConnect() {
-    // On Android a connection attempt cannot be cancelled, and can succeed after `close()`.
+    // The event can already be on its way when `close()` is called.
     if (isClosed) return;
     // A payment is several short round trips, each of which Nagle's algorithm would delay.
     socket.setNoDelay(true);
@@ -23,6 +23,8 @@ export function connectTcp({ host, port, onOpen, onData, onClose }) {
   }
 
   socket.on('data', (bytes) => !isClosed && onData(bytes));
+  // The library releases the socket at 'end', and on Android a later write throws natively.
+  socket.on('end', handleClose);
   socket.on('error', handleClose);
   socket.on('close', handleClose);
 

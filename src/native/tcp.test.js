@@ -36,16 +36,19 @@ test('carries bytes both ways, with no delay', () => {
   expect(handlers.onData).toHaveBeenCalledWith(Uint8Array.of(2));
 });
 
-test('an error and the close after it are reported once, and later writes are dropped', () => {
-  const { socket, handlers, connection } = openConnection();
+test.each(['error', 'end'])(
+  'after %s, writes are dropped and the close is reported once',
+  (name) => {
+    const { socket, handlers, connection } = openConnection();
 
-  socket.emit('error', new Error('reset'));
-  socket.emit('close');
-  connection.write(Uint8Array.of(1));
+    socket.emit(name);
+    connection.write(Uint8Array.of(1));
+    socket.emit('close');
 
-  expect(handlers.onClose).toHaveBeenCalledTimes(1);
-  expect(socket.write).not.toHaveBeenCalled();
-});
+    expect(handlers.onClose).toHaveBeenCalledTimes(1);
+    expect(socket.write).not.toHaveBeenCalled();
+  },
+);
 
 test('nothing is reported after close()', () => {
   const { socket, handlers, connection } = openConnection();

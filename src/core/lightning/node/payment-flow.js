@@ -1,5 +1,6 @@
 import { hasErrorCode, WalletError } from '../../errors.js';
 import { readPayment } from './payment-rows.js';
+import { isRoutingLoading } from './protocol.js';
 
 const REESTABLISH_TIMEOUT_MS = 5000;
 // A payment must not start long after the user has stopped watching.
@@ -37,8 +38,9 @@ export function createPaymentFlow({ database, clock, waitForRun }) {
       try {
         return await startWhenConnected(run, parameters);
       } catch (error) {
-        const wasLoading = [earlierRouting, run.getSnapshot().routing].some(isLoading);
-        if (!hasErrorCode(error, 'NO_ROUTE') || !wasLoading) throw error;
+        const { routing } = run.getSnapshot();
+        const isFinal = routing.status === earlierRouting.status && !isRoutingLoading(routing);
+        if (!hasErrorCode(error, 'NO_ROUTE') || isFinal) throw error;
       }
       const hasProgressed = ({ routing }) =>
         routing.status !== earlierRouting.status || routing.progress !== earlierRouting.progress;
@@ -70,10 +72,6 @@ function areChannelsReestablished({ channels, peers }) {
     ({ state, peerNodeId, isPeerConnected }) =>
       state !== 'open' || isPeerConnected || !isConnected(peerNodeId),
   );
-}
-
-function isLoading({ status }) {
-  return status === 'loading' || status === 'syncing';
 }
 
 function createInProgressError() {

@@ -138,6 +138,11 @@ const ENGINE_MESSAGE = v.variant('type', [
   }),
 ]);
 
+/** Whether a missing route may still turn up. `routing` is the state in the engine's snapshot. */
+export function isRoutingLoading(routing) {
+  return routing.status === 'loading' || routing.status === 'syncing';
+}
+
 /** Parses a call from the host: { id (null when no response is expected), method, params, nowMs }. */
 export function parseHostMessage(text) {
   return parseMessage(HOST_MESSAGE, text);
