@@ -68,8 +68,10 @@ export default {
   plugins: [
     './plugins/with-no-remote-services.cjs',
     './plugins/with-no-android-backup.cjs',
+    './plugins/with-no-recents-preview.cjs',
     './plugins/with-private-widget-images.cjs',
     './plugins/with-single-location-permission.cjs',
+    './plugins/with-system-keyboard.cjs',
     './plugins/with-wake-to-pay.cjs',
     ['expo-router', { sitemap: false }],
     [
@@ -81,6 +83,8 @@ export default {
         dark: { image: './assets/splash-icon.png', backgroundColor: dark.background },
       },
     ],
+    // The text is English. A right-to-left phone would otherwise mirror keypads and word lists.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-local-authentication',

@@ -1,11 +1,11 @@
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { LaunchScreen, StartupErrorScreen } from '../src/components/navigation/launch-screens.js';
-import { getStackOptions } from '../src/lib/navigation.js';
+import { getStackOptions, NAVIGATION_THEMES } from '../src/lib/navigation.js';
 import { FONT_ASSETS } from '../src/lib/typography.js';
 import { useApplication } from '../src/providers/application.js';
 import { useTheme } from '../src/providers/theme.js';
@@ -16,21 +16,23 @@ export { CrashScreen as ErrorBoundary } from '../src/components/navigation/launc
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const application = useApplication();
   const startupError = useStore(application.store, (state) => state.startupError);
   const routeGroup = useRouteGroup();
-  const [areFontsLoaded] = useFonts(FONT_ASSETS);
-  const hasFirstScreen = areFontsLoaded && (routeGroup !== 'loading' || startupError !== null);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // Without its fonts the wallet still opens, in the system's typeface.
+  const areFontsSettled = areFontsLoaded || fontError !== null;
+  const hasFirstScreen = areFontsSettled && (routeGroup !== 'loading' || startupError !== null);
 
   useEffect(() => {
     if (hasFirstScreen) SplashScreen.hideAsync();
   }, [hasFirstScreen]);
 
-  if (!areFontsLoaded) return <LaunchScreen />;
+  if (!areFontsSettled) return <LaunchScreen />;
   if (startupError) return <StartupErrorScreen error={startupError} onRetry={application.start} />;
   return (
-    <>
+    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
       <StatusBar style="auto" />
       <Stack screenOptions={{ ...getStackOptions(colors), animation: 'none' }}>
         <Stack.Protected guard={routeGroup === 'loading'}>
@@ -46,6 +48,6 @@ export default function RootLayout() {
           <Stack.Screen name="(wallet)" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }

@@ -1,3 +1,18 @@
+import { DarkTheme, DefaultTheme } from 'expo-router';
+
+import { COLORS_BY_SCHEME } from './colors.js';
+
+const createTheme = (baseTheme, { background }) => ({
+  ...baseTheme,
+  colors: { ...baseTheme.colors, background },
+});
+
+/** A native stack paints its own background, which shows around a screen during a transition. */
+export const NAVIGATION_THEMES = {
+  light: createTheme(DefaultTheme, COLORS_BY_SCHEME.light),
+  dark: createTheme(DarkTheme, COLORS_BY_SCHEME.dark),
+};
+
 export function getStackOptions(colors) {
   return { headerShown: false, contentStyle: { backgroundColor: colors.background } };
 }

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { createStore, useStore } from 'zustand';
 
+import { postWebViewMessage } from './web-view-control.js';
+
 // The library requires this for inline HTML, and hands any URL outside it to another app.
 // `isBlankPage` is what restricts navigation.
 const ALL_ORIGINS = ['*'];
@@ -19,18 +21,27 @@ export function createEngineWebView({ loadHtml }) {
 
   function startEngine({ onMessage, onExit }) {
     let webView = null;
+    let viewTag = null;
     const launch = {
       id: launchCount++,
       source: { html: loadHtml() },
       attach(instance) {
         webView = instance;
       },
-      onMessage,
+      onMessage({ nativeEvent }) {
+        viewTag = nativeEvent.target;
+        onMessage(nativeEvent.data);
+      },
       onExit,
     };
     store.setState({ launch });
     return {
-      send: (text) => webView?.postMessage(text),
+      send(text) {
+        // The page listens from its first message on.
+        if (webView === null || viewTag === null) return;
+        // The engine cannot continue after a lost message; a restart loads the last commit.
+        postWebViewMessage({ webView, viewTag }, text).catch(() => onExit());
+      },
       terminate() {
         if (store.getState().launch === launch) store.setState({ launch: null });
       },
@@ -55,7 +66,7 @@ function EnginePage({ source, attach, onMessage, onExit }) {
         source={source}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isBlankPage}
-        onMessage={(event) => onMessage(event.nativeEvent.data)}
+        onMessage={onMessage}
         onError={onExit}
         onRenderProcessGone={onExit}
         onContentProcessDidTerminate={onExit}

@@ -1,16 +1,22 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { runInNewContext } from 'node:vm';
+
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createEngineWebView } from './engine-web-view.js';
 
-const mockPostedMessages = [];
+const VIEW_TAG = 7;
+const mockPostMessage = jest.fn();
+const mockEvaluateScript = jest.fn();
 
+jest.mock('expo', () => ({ requireNativeModule: () => ({ evaluateScript: mockEvaluateScript }) }));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle, useState } = require('react');
   const { View } = require('react-native');
   let instanceCount = 0;
   function WebView({ ref, ...props }) {
     const [instanceId] = useState(() => instanceCount++);
-    useImperativeHandle(ref, () => ({ postMessage: (text) => mockPostedMessages.push(text) }));
+    useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
     return <View testID="web-view" instanceId={instanceId} {...props} />;
   }
   return { WebView };
@@ -26,14 +32,49 @@ function renderEngine() {
   return { startEngine, engine, handlers };
 }
 
-test('carries messages both ways', () => {
+function postFromPage(data) {
+  queryWebView().props.onMessage({ nativeEvent: { data, target: VIEW_TAG } });
+}
+
+/** What the page receives: from the library on iOS, and from the module's scripts on Android. */
+function listPageMessages() {
+  if (Platform.OS === 'ios') return mockPostMessage.mock.calls.map(([text]) => text);
+  const document = { dispatchEvent: (event) => event.data };
+  const MessageEvent = function (_type, { data }) {
+    this.data = data;
+  };
+  return mockEvaluateScript.mock.calls
+    .filter(([viewTag]) => viewTag === VIEW_TAG)
+    .map(([, script]) => runInNewContext(script, { document, MessageEvent }));
+}
+
+beforeEach(jest.clearAllMocks);
+
+test('passes on a message from the page', () => {
+  const { handlers } = renderEngine();
+  postFromPage('loaded');
+  expect(handlers.onMessage).toHaveBeenCalledWith('loaded');
+});
+
+test('delivers a message to the page unchanged', () => {
+  const text = '{"note":"\'); \\n</script> ₿"}';
+  const { engine } = renderEngine();
+  postFromPage('loaded');
+
+  engine.send(text);
+
+  expect(listPageMessages()).toEqual([text]);
+});
+
+test('a message that cannot be delivered is an exit', async () => {
   const { engine, handlers } = renderEngine();
+  postFromPage('loaded');
+  const transport = Platform.OS === 'ios' ? mockPostMessage : mockEvaluateScript;
+  transport.mockRejectedValueOnce(new Error('the view is not mounted'));
 
-  engine.send('to the page');
-  queryWebView().props.onMessage({ nativeEvent: { data: 'from the page' } });
+  engine.send('{}');
 
-  expect(mockPostedMessages).toEqual(['to the page']);
-  expect(handlers.onMessage).toHaveBeenCalledWith('from the page');
+  await waitFor(() => expect(handlers.onExit).toHaveBeenCalledTimes(1));
 });
 
 test('loads the inline page and no URL', () => {

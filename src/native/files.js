@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker puts its copy of a picked file. */
@@ -14,12 +15,21 @@ async function clear() {
 }
 
 export const files = {
-  /** Opens the share sheet. The file stays, since Android's receiver reads it after this resolves. */
+  /**
+   * Opens the share sheet, and resolves with 'shared', 'cancelled' or, on Android, 'unknown'. The
+   * file stays, since Android's receiver reads it after this resolves.
+   */
   async shareFile({ name, bytes }) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
-    await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'public.data' });
+    // expo-sharing reports no outcome, and React Native's Share takes a file on iOS only.
+    if (Platform.OS === 'ios') {
+      const { action } = await Share.share({ url: file.uri });
+      return action === Share.sharedAction ? 'shared' : 'cancelled';
+    }
+    await shareAsync(file.uri, { mimeType: 'application/octet-stream' });
+    return 'unknown';
   },
 
   /** Resolves with `{ name, byteCount, readBytes() }`, or with null when the user cancels. */

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
 import { files } from './files.js';
 
@@ -34,11 +35,26 @@ jest.mock('expo-file-system', () => {
 const BYTES = Uint8Array.of(1, 2, 3);
 const PICKED_URI = 'file:///cache/DocumentPicker/copy';
 
-beforeEach(() => mockBytesByUri.clear());
+beforeEach(() => {
+  mockBytesByUri.clear();
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+});
 
 test('shareFile shares a file that holds the bytes', async () => {
   await files.shareFile({ name: 'backup.holdfast', bytes: BYTES });
-  expect(mockBytesByUri.get(shareAsync.mock.lastCall[0])).toBe(BYTES);
+  const uri =
+    Platform.OS === 'ios' ? Share.share.mock.lastCall[0].url : shareAsync.mock.lastCall[0];
+  expect(mockBytesByUri.get(uri)).toBe(BYTES);
+});
+
+test.each([
+  ['sharedAction', 'shared'],
+  ['dismissedAction', 'cancelled'],
+])("iOS's %s gives %s, and Android's outcome is unknown", async (action, outcome) => {
+  Share.share.mockResolvedValue({ action });
+  expect(await files.shareFile({ name: 'backup.holdfast', bytes: BYTES })).toBe(
+    Platform.OS === 'ios' ? outcome : 'unknown',
+  );
 });
 
 test('pickFile gives the name, size and bytes of the picked file', async () => {

@@ -1,6 +1,8 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+
+import { deleteWebViewStorage, denyWebViewPermissions } from './web-view-control.js';
 
 // The library hands every URL outside this list to `Linking.openURL` without asking, which would
 // let any frame open another app or a payment link. With "*", `onNavigationRequest` decides.
@@ -21,6 +23,11 @@ export function buildRelayScript(origin) {
   true;`;
 }
 
+// A failure needs no report: the end of the next visit, and a wipe, delete the same data.
+function deleteSiteData() {
+  deleteWebViewStorage().catch(() => {});
+}
+
 /**
  * `onNavigationRequest({ url, isTopFrame })` returns whether the navigation may start. Android
  * does not ask for a POST and stops waiting for the answer after 250 ms, so `onNavigation` also
@@ -31,6 +38,7 @@ export function StorefrontWebView(props) {
   const { onMessage, onNavigationRequest, onNavigation, onOpenWindow, onLoad, onLoadError } = props;
   const webViewRef = useRef(null);
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current.goBack() }), []);
+  useEffect(() => deleteSiteData, []);
 
   function handleMessage({ nativeEvent }) {
     // Android reports the sender's bare origin. A full URL comes from the bridge of an old
@@ -58,6 +66,9 @@ export function StorefrontWebView(props) {
         onNavigation({ url: state.url, canGoBack: state.canGoBack })
       }
       onOpenWindow={({ nativeEvent }) => onOpenWindow(nativeEvent.targetUrl)}
+      onLoadStart={({ nativeEvent }) =>
+        denyWebViewPermissions(nativeEvent.target).catch(() => onLoadError())
+      }
       onLoad={() => onLoad()}
       onError={() => onLoadError()}
       onHttpError={() => onLoadError()}

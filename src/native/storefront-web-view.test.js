@@ -10,6 +10,11 @@ jest.mock('react-native-webview', () => {
   return { WebView: (props) => <View testID="web-view" {...props} /> };
 });
 
+const mockModule = { denyPermissionRequests: jest.fn(), deleteStorage: jest.fn() };
+jest.mock('expo', () => ({ requireNativeModule: () => mockModule }));
+
+beforeEach(jest.clearAllMocks);
+
 const ORIGIN = 'https://shop.example';
 
 function renderWebView() {
@@ -68,6 +73,18 @@ test.each(['error', 'httpError', 'renderProcessGone', 'contentProcessDidTerminat
     expect(onLoadError).toHaveBeenCalled();
   },
 );
+
+test("a page's permission requests are denied by the module on Android only", () => {
+  fireEvent(renderWebView().webView, 'loadStart', { nativeEvent: { target: 7 } });
+  const expectedCalls = Platform.OS === 'android' ? [[7]] : [];
+  expect(mockModule.denyPermissionRequests.mock.calls).toEqual(expectedCalls);
+});
+
+test('leaving deletes the site data on Android only', () => {
+  renderWebView();
+  screen.unmount();
+  expect(mockModule.deleteStorage).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
 
 test('the relay forwards a window message of the origin once', () => {
   expect(relayMessage({ origin: ORIGIN, data: { event: 'x' } })).toEqual(['{"event":"x"}']);

@@ -1,12 +1,16 @@
 import TcpSocket from 'react-native-tcp-socket';
 
+// Android runs every connect and close on two threads, which unreachable peers would hold.
+const CONNECT_TIMEOUT_MS = 10_000;
+
 /**
  * Opens a TCP connection to a Lightning peer; the engine encrypts what it carries (BOLT 8).
  * `onClose` fires at most once, and never after `close()`.
  */
 export function connectTcp({ host, port, onOpen, onData, onClose }) {
   let isClosed = false;
-  const socket = TcpSocket.createConnection({ host, port }, handleConnect);
+  const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
+  const socket = TcpSocket.createConnection(options, handleConnect);
 
   function handleConnect() {
     // The event can already be on its way when `close()` is called.

@@ -50,6 +50,11 @@ test.each(['error', 'end'])(
   },
 );
 
+test('a connection attempt has a timeout', () => {
+  openConnection();
+  expect(TcpSocket.createConnection.mock.lastCall[0].connectTimeout).toBeGreaterThan(0);
+});
+
 test('nothing is reported after close()', () => {
   const { socket, handlers, connection } = openConnection();
 

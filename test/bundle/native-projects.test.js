@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
@@ -129,6 +130,30 @@ test("the widget library's unprotected image provider is replaced", () => {
   assert.match(manifest, /RNWidgetImageProvider" tools:node="remove"/);
   assert.match(manifest, /LauncherImageProvider"[^>]*\.rnwidget\.imageprovider"/);
 });
+
+test('Android shows no preview in the app switcher', () => {
+  const source = readProjectFile('android/app/src/main/java/app/holdfast/wallet/MainActivity.kt');
+  assert.match(source, /setRecentsScreenshotEnabled\(false\)/);
+});
+
+test('iOS refuses third-party keyboards', () => {
+  assert.match(readProjectFile('ios/Holdfast/AppDelegate.swift'), /identifier != \.keyboard/);
+});
+
+test('Android does not mirror the layout for a right-to-left language', () => {
+  const strings = readProjectFile('android/app/src/main/res/values/strings.xml');
+  assert.match(strings, /ExpoLocalization_supportsRTL"[^>]*>false</);
+});
+
+for (const [platform, className] of [
+  ['android', 'app.holdfast.webviewcontrol.WebViewControlModule'],
+  ['apple', 'ModalControlModule'],
+]) {
+  test(`autolinking finds ${className}`, () => {
+    const command = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+    assert.ok(execFileSync('npx', command, { encoding: 'utf8' }).includes(`"${className}"`));
+  });
+}
 
 for (const scheme of ['bitcoin', 'lightning']) {
   test(`both platforms open ${scheme}: links`, () => {

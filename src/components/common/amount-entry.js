@@ -13,6 +13,7 @@ import { Icon } from './icon.js';
 import { Keypad } from './keypad.js';
 import { PressTarget } from './press-target.js';
 import { Text } from './text.js';
+import { useAnnouncement } from './use-announcement.js';
 
 /** A large amount and its keypad, typed in sats or fiat. `children` sit between the two. */
 export function AmountEntry({ amountSat, onChange, children }) {
@@ -54,6 +55,10 @@ export function AmountEntry({ amountSat, onChange, children }) {
     return [formatNumber(Number(wholeDigits)), ...fractionDigits].join(decimalSeparator);
   }
 
+  const amountText = isFiat ? formatTypedFiat() : formatNumber(amountSat);
+  const unit = isFiat ? fiatCode : 'sats';
+  useAnnouncement(`${amountText} ${unit}`);
+
   const convertedText = isFiat ? formatSats(amountSat) : formatFiat(amountSat);
   const extraKey = isFiat
     ? { label: 'Decimal separator', text: decimalSeparator, onPress: () => appendKey('.') }
@@ -64,8 +69,8 @@ export function AmountEntry({ amountSat, onChange, children }) {
       <View aria-live="polite" style={styles.amount}>
         <LargeAmount
           label="Amount"
-          text={isFiat ? formatTypedFiat() : formatNumber(amountSat)}
-          unit={isFiat ? fiatCode : 'sats'}
+          text={amountText}
+          unit={unit}
           color={amountSat === 0 ? 'muted' : 'foreground'}
           size={60}
         />

@@ -9,6 +9,7 @@ import { GlassView } from '../glass/glass-view.js';
 import { Icon } from './icon.js';
 import { PressTarget } from './press-target.js';
 import { Text } from './text.js';
+import { useAnnouncement } from './use-announcement.js';
 
 /** An inline message. With `onPress` it is a banner that leads somewhere. */
 export function Notice({
@@ -21,6 +22,10 @@ export function Notice({
   ...props
 }) {
   const styles = useStyles();
+  const label = [title, message].filter(Boolean).join(', ');
+  // Neither phone announces the role 'alert' by itself.
+  const liveness = props.role === 'alert' ? 'polite' : props['aria-live'];
+  useAnnouncement(liveness && label);
   const content = (
     <>
       <Icon icon={icon} color={color} size={onPress ? 26 : 22} />
@@ -37,14 +42,15 @@ export function Notice({
   );
   if (!onPress) {
     return (
-      <View style={[styles.notice, styles.flat]} {...props}>
+      <View aria-live={liveness} style={[styles.notice, styles.flat]} {...props}>
         {content}
       </View>
     );
   }
   return (
     <PressTarget
-      aria-label={[title, message].filter(Boolean).join(', ')}
+      aria-label={label}
+      aria-live={liveness}
       pressedScale={0.98}
       onPress={onPress}
       {...props}
@@ -65,7 +71,6 @@ export function ErrorNotice({ error }) {
     <Notice
       accessible
       role="alert"
-      aria-live="polite"
       icon={CircleAlert}
       color="destructive"
       title={errorText.title}

@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from '../../providers/theme.js';
 import { Heading } from './heading.js';
 import { IconBadge } from './icon.js';
 import { Text } from './text.js';
+import { useAnnouncement } from './use-announcement.js';
 
 const BADGE_SIZE = 96;
 const ENTRY_SPRING = { damping: 11, stiffness: 190, mass: 0.8 };
@@ -16,6 +17,7 @@ const ENTRY_SPRING = { damping: 11, stiffness: 190, mass: 0.8 };
 export function StatusView({ icon, color, title, message, isBusy = false, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.status}>
       {isBusy ? (
