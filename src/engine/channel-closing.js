@@ -1,3 +1,4 @@
+import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as ldk from 'lightningdevkit';
 
@@ -5,10 +6,13 @@ import { WalletError } from '../core/errors.js';
 import { FINAL_CONFIRMATION_COUNT } from './chain-state.js';
 import { listLiveChannels } from './channel-details.js';
 import { getFundingOutput } from './channel-records.js';
-import { convertToSatPerKw } from './fee-estimator.js';
 import { decodeChannelId, encodeChannelId, formatOutpoint } from './ldk-values.js';
 
 const ERROR_MESSAGE_TYPE = 17;
+const REESTABLISH_MESSAGE_TYPE = 136;
+const ALL_CHANNELS_ID = '00'.repeat(32);
+// Two commitment numbers and a per-commitment secret, all zero, then any valid point.
+const LOST_STATE_FIELDS = concatBytes(new Uint8Array(8 + 8 + 32), secp256k1.Point.BASE.toBytes());
 const CLOSE_REQUEST_TEXT = 'Channel state is lost; please force-close';
 
 /** Ends channels: at the user's request, by a guard, or by asking the peer. */
@@ -29,10 +33,8 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     if (channel.htlcs.length > 0) {
       throw new WalletError('CHANNEL_HAS_PENDING_PAYMENTS', `channel ${record.id} has HTLCs`);
     }
-    const feeRate = record.isOutbound
-      ? ldk.Option_u32Z.constructor_some(convertToSatPerKw(chain.getFeeEstimate().hourSatVb))
-      : ldk.Option_u32Z.constructor_none();
-    if (!manager.close_channel_with_feerate_and_script(...getIds(record), feeRate, null).is_ok()) {
+    // LDK makes a target fee rate its minimum, and force-closes when LND proposes less.
+    if (!manager.close_channel(...getIds(record)).is_ok()) {
       throw new WalletError('PEER_OFFLINE', `peer ${record.peerNodeId} is not connected`);
     }
   }
@@ -57,22 +59,40 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     }
   }
 
+  function sendMessage(nodeId, typeId, payload) {
+    if (!sockets.isConnected(nodeId)) {
+      throw new WalletError('PEER_UNREACHABLE', `peer ${nodeId} is not connected`);
+    }
+    sockets.sendMessage(nodeId, typeId, payload);
+  }
+
+  function sendError(nodeId, channelId) {
+    const text = utf8ToBytes(CLOSE_REQUEST_TEXT);
+    const payload = concatBytes(hexToBytes(channelId), Uint8Array.of(0, text.length), text);
+    sendMessage(nodeId, ERROR_MESSAGE_TYPE, payload);
+  }
+
   return {
     closeChannel,
     checkCloseRequest({ channelId }) {
       // An `error` with the zero id closes every channel with the peer.
-      if (channelId !== null && (records.get(channelId) || /^0+$/.test(channelId))) {
+      if (channelId !== null && (records.get(channelId) || channelId === ALL_CHANNELS_ID)) {
         throw new WalletError('CHANNEL_IS_ACTIVE', `channel ${channelId} belongs to this node`);
       }
     },
-    /** Sends BOLT 1's `error`, on which the peer broadcasts its commitment. */
+    /** Makes the peer broadcast its commitment of a channel that this node has no state for. */
     sendCloseRequest({ nodeId, channelId }) {
-      if (!sockets.isConnected(nodeId)) {
-        throw new WalletError('PEER_UNREACHABLE', `peer ${nodeId} is not connected`);
-      }
-      const text = utf8ToBytes(CLOSE_REQUEST_TEXT);
-      const payload = concatBytes(hexToBytes(channelId), Uint8Array.of(0, text.length), text);
-      sockets.sendMessage(nodeId, ERROR_MESSAGE_TYPE, payload);
+      // LND closes on this message alone, and only when no `error` precedes it. Eclair needs both.
+      const payload = concatBytes(hexToBytes(channelId), LOST_STATE_FIELDS);
+      sendMessage(nodeId, REESTABLISH_MESSAGE_TYPE, payload);
+      sendError(nodeId, channelId);
+    },
+    /** Asks the peer to close every channel, unless this node has one of them. */
+    sendCloseAllRequest({ nodeId }) {
+      const hasOwnChannel = listLiveChannels(manager).some(
+        ({ peerNodeId }) => peerNodeId === nodeId,
+      );
+      if (!hasOwnChannel) sendError(nodeId, ALL_CHANNELS_ID);
     },
     forceCloseByOutpoint(outpoint) {
       const record = records

@@ -14,7 +14,8 @@ const ANCHOR_COMMITMENT_WEIGHT = 1124;
 const HTLC_OUTPUT_WEIGHT = 172;
 const ANCHOR_OUTPUTS_SAT = 660;
 // A funder keeps the fee of two more HTLCs at twice the fee rate (BOLT 2, the fee spike buffer).
-const BUFFER_HTLC_COUNT = 2;
+// Electrum keeps the fee of a third.
+const BUFFER_HTLC_COUNT = 3;
 const BUFFER_FEE_MULTIPLIER = 2;
 /** LDK goes on-chain this many blocks before a claimed HTLC expires. */
 const CLAIM_BUFFER_BLOCKS = 18;

@@ -93,7 +93,7 @@ test('calls with arbitrary parameters give a result or a WalletError, never a cr
     ...`start tick openSocket readSocket closeSocket approvePeer removePeer beginChainSync
       applyChainUpdate finishChainSync reportBroadcast releaseAnchorReserve createInvoice
       getPaymentHash startPayment checkChannelOpen negotiateChannel fundChannel abortChannelOpen
-      closeChannel checkCloseRequest sendCloseRequest`.split(/\s+/),
+      closeChannel checkCloseRequest sendCloseRequest sendCloseAllRequest`.split(/\s+/),
   );
 
   const property = fc.property(method, orJunk(params), (methodName, parameters) => {

@@ -177,6 +177,7 @@ export function createNode({ network, keys, rows, faults, host }) {
     closeChannel: closing.closeChannel,
     checkCloseRequest: closing.checkCloseRequest,
     sendCloseRequest: closing.sendCloseRequest,
+    sendCloseAllRequest: closing.sendCloseAllRequest,
   };
 
   for (const { kind, id } of faults) {

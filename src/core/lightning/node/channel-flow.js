@@ -3,6 +3,7 @@ import { createSerialQueue } from '../../scheduling.js';
 const PEER_ANSWER_TIMEOUT_MS = 60_000;
 // Enough for channel_reestablish, or for the last round trip of a payment that has just ended.
 const IDLE_TIMEOUT_MS = 3000;
+const CLOSE_ALL_ATTEMPT_COUNT = 3;
 
 /** The node's channel methods: each connects to the peer first, then drives the engine. */
 export function createChannelFlow({ waitForRun }) {
@@ -44,6 +45,19 @@ export function createChannelFlow({ waitForRun }) {
     }
   }
 
+  /**
+   * Electrum drops the connection at the first `error`, and at LDK's answer for an unknown channel,
+   * before it reads the rest. One request for all channels on a new connection reaches it.
+   */
+  function requestCloseAllOnDrop(run, peer, attemptCount) {
+    if (attemptCount === 0) return;
+    run.connections.setDropListener(peer.nodeId, async () => {
+      if (!run.chainSync.isSynced() || !(await run.connections.tryConnect(peer))) return;
+      requestCloseAllOnDrop(run, peer, attemptCount - 1);
+      run.session.notify('sendCloseAllRequest', { nodeId: peer.nodeId });
+    });
+  }
+
   return {
     openChannel: (parameters) => enqueueOpening(() => openChannel(parameters)),
     async closeChannel({ channelId, isForced }) {
@@ -63,6 +77,7 @@ export function createChannelFlow({ waitForRun }) {
       const run = await waitForRun();
       await run.session.call('checkCloseRequest', { peer, channelId });
       await connectPeer(run, peer);
+      requestCloseAllOnDrop(run, peer, CLOSE_ALL_ATTEMPT_COUNT);
       // Without an id, LDK answers the peer's channel_reestablish with the same request.
       if (channelId === null) return;
       await run.session.call('sendCloseRequest', { nodeId: peer.nodeId, channelId });

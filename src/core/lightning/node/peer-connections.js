@@ -36,7 +36,10 @@ export function createPeerConnections({ session, connectTcp, canConnect, onRefus
         if (!canConnect()) return onRefusedData();
         session.notify('readSocket', { socketId, data: encodeBase64(bytes) });
       },
-      onClose: () => closeConnection(connection),
+      onClose() {
+        closeConnection(connection);
+        connection.onDrop?.();
+      },
     });
     return connection;
   }
@@ -100,6 +103,10 @@ export function createPeerConnections({ session, connectTcp, canConnect, onRefus
     async connect(peer) {
       if (await tryConnect(peer)) return;
       throw new WalletError('PEER_UNREACHABLE', `no handshake with ${peer.host}:${peer.port}`);
+    },
+    /** Calls `onDrop` when the peer or the network ends the current connection to `nodeId`. */
+    setDropListener(nodeId, onDrop) {
+      if (connections.has(nodeId)) connections.get(nodeId).onDrop = onDrop;
     },
     handleSnapshot(snapshot) {
       peers = snapshot.peers;

@@ -108,6 +108,7 @@ const METHOD_PARAMETERS = {
   closeChannel: { channelId: hash, isForced: v.optional(v.boolean(), false) },
   checkCloseRequest: { peer, channelId: v.nullish(hash, null) },
   sendCloseRequest: { nodeId, channelId: hash },
+  sendCloseAllRequest: { nodeId },
 };
 
 const HOST_MESSAGE = v.object({
