@@ -7,6 +7,7 @@ export function createFakeFiles() {
     async shareFile(file) {
       sharedFiles.push(file);
       pickedFile = file;
+      return 'shared';
     },
     async pickFile() {
       if (pickedFile === null) return null;

@@ -162,6 +162,25 @@ test('an import that stops part-way says so, and a second one completes it', asy
   assert.equal(runtime.backup.store.getState().hasImportFailed, false);
 });
 
+test('an unfinished import is still reported after a restart', async (context) => {
+  const bytes = await exportBytes(await startTestWallet(context));
+  const { application, runtime, sandbox } = await startTestWallet(context);
+  context.mock.method(sandbox.services.cacheStorage, 'setItem', () => assert.fail('killed'));
+  await assert.rejects(runtime.backup.importBackup(bytes));
+
+  await application.stop();
+  const restarted = await startApplication(context, sandbox);
+  const { backup } = await waitForRuntime(restarted.application);
+  assert.equal(backup.store.getState().hasImportFailed, true);
+});
+
+test('a cancelled share sheet does not count as an export', async (context) => {
+  const { runtime, sandbox } = await startTestWallet(context);
+  context.mock.method(sandbox.services.files, 'shareFile', async () => 'cancelled');
+  await runtime.backup.exportBackup();
+  assert.equal(runtime.backup.store.getState().lastExportedAtMs, null);
+});
+
 test('the file is out of date after a change, also after a restart', async (context) => {
   const app = await startTestWallet(context);
   await exportBytes(app);

@@ -91,11 +91,12 @@ async function listSecrets({ seed, backupKey, application: { security, services 
   const masterKey = deriveMasterKey(seed, network);
   const { pinHash } = JSON.parse(services.secureStore.items.get('pin').value).data;
   const { keys } = await security.vault.getEngineSecrets();
+  const { nodeId: _publicNodeId, ...privateKeys } = keys;
   const secretBytes = [
     ...[TEST_MNEMONIC, PASSPHRASE, seed, backupKey, masterKey.privateKey].map((value) =>
       Buffer.from(value),
     ),
-    ...[pinHash, ...Object.values(keys)].map((hex) => Buffer.from(hex, 'hex')),
+    ...[pinHash, ...Object.values(privateKeys)].map((hex) => Buffer.from(hex, 'hex')),
   ];
   return [
     'sausage',

@@ -17,6 +17,7 @@ import { hasErrorCode } from '../../core/errors.js';
 import { useServices } from '../../providers/application.js';
 import { useErrorText } from '../../providers/format.js';
 import { Heading } from '../common/heading.js';
+import { useAnnouncement } from '../common/use-announcement.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { DeviceIllustration } from './device-illustration.js';
 
@@ -40,6 +41,7 @@ const FAILURE_ILLUSTRATION = { badgeIcon: TriangleAlert, displayText: '', color:
 
 /** A state of the device that fills the page. Other props go to the illustration. */
 export function DeviceStatus({ title, message, isWaiting, children, ...illustrationProps }) {
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.status}>
       {isWaiting && <ScreenWakeLock />}

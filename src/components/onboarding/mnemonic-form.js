@@ -1,8 +1,9 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { subscribeToBackgroundTimeout } from '../../core/security/auto-lock.js';
 import { parseFields } from '../../core/seed/mnemonic-fields.js';
 import { useServices } from '../../providers/application.js';
 import { useAction } from '../../providers/use-action.js';
@@ -21,12 +22,23 @@ import { WordColumns } from './word-columns.js';
 import { WordField } from './word-field.js';
 import { WordSuggestions } from './word-suggestions.js';
 
+// Long enough to copy the words from another app, a few at a time.
+export const INPUT_TIMEOUT_MS = 5 * 60_000;
+
 /**
  * A page that takes 12 words and a passphrase. `onSubmit({ mnemonic, passphrase })` receives only
  * a valid mnemonic, and its rejection is shown. `children` go below the passphrase.
+ * No lock protects the page, so INPUT_TIMEOUT_MS in the background empties it.
  */
-export function MnemonicForm({ title, message, submitLabel, hasPassphrase, onSubmit, children }) {
+export function MnemonicForm(props) {
   useScreenPrivacy();
+  const services = useServices();
+  const [formKey, resetForm] = useReducer((key) => key + 1, 0);
+  useEffect(() => subscribeToBackgroundTimeout(services, INPUT_TIMEOUT_MS, resetForm), [services]);
+  return <MnemonicFormContent key={formKey} {...props} />;
+}
+
+function MnemonicFormContent({ title, message, submitLabel, hasPassphrase, onSubmit, children }) {
   const { clipboard } = useServices();
   const [passphrase, setPassphrase] = useState(hasPassphrase ? '' : null);
   const submission = useAction(async ({ words, hasPastedWords }) => {

@@ -13,6 +13,7 @@ export function OfferBiometricsScreen() {
     await security.enableBiometrics();
     security.finishOnboarding();
   });
+  const skipping = useAction(security.finishOnboarding);
 
   return (
     <Screen
@@ -27,7 +28,7 @@ export function OfferBiometricsScreen() {
               onPress={enabling.run}
             />
           )}
-          <GlassButton variant="plain" label="Not now" onPress={security.finishOnboarding} />
+          <GlassButton variant="plain" label="Not now" onPress={skipping.run} />
         </>
       }
     >

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { getStackOptions } from '../../lib/navigation.js';
 import { useApplication } from '../../providers/application.js';
 import { useTheme } from '../../providers/theme.js';
-import { STORED_WALLET_STEPS } from './stored-wallet-screen.js';
+import { MNEMONIC_ENTRY_STEPS, STORED_WALLET_STEPS } from './stored-wallet-screen.js';
 
 /**
  * The steps at which each route exists. The first route of a step is where a launch resumes, and
@@ -12,13 +12,13 @@ import { STORED_WALLET_STEPS } from './stored-wallet-screen.js';
  */
 const STEPS_BY_ROUTE = {
   'stored-wallet': STORED_WALLET_STEPS,
-  'start-over': ['existingWallet', 'mnemonicRequired', 'storageUnavailable'],
+  'start-over': ['existingWallet', 'mnemonicRequired', 'pinMissing', 'storageUnavailable'],
   'write-words': ['backup'],
   'set-pin': ['backup', 'pin'],
   'offer-biometrics': ['biometrics'],
   welcome: ['welcome', 'backup', null],
   'choose-server': ['welcome', 'backup'],
-  restore: ['welcome', 'backup', 'mnemonicRequired'],
+  restore: ['welcome', 'backup', ...MNEMONIC_ENTRY_STEPS],
 };
 
 export function OnboardingStack() {

@@ -7,14 +7,15 @@ import { useApplication } from '../../providers/application.js';
 import { BackupFileOption } from './backup-file-option.js';
 import { MnemonicForm } from './mnemonic-form.js';
 import { ServerOption } from './server-option.js';
+import { MNEMONIC_ENTRY_STEPS } from './stored-wallet-screen.js';
 
 /** A restore changes `onboardingStep`, and the layout then moves on to Set PIN. */
 export function RestoreScreen() {
   const application = useApplication();
   const [backupFile, setBackupFile] = useState(null);
-  // A wallet that only lost its keys keeps its server, which takes the PIN to change.
-  const hasStoredSettings =
-    application.security.store.getState().onboardingStep === 'mnemonicRequired';
+  // A wallet that is already stored keeps its server, which takes the PIN to change.
+  const { onboardingStep } = application.security.store.getState();
+  const hasStoredSettings = MNEMONIC_ENTRY_STEPS.includes(onboardingStep);
 
   function restoreWallet(secret) {
     if (backupFile === null) return application.security.restoreWallet(secret);

@@ -25,6 +25,12 @@ const STATUS_BY_STEP = {
     message:
       'Holdfast found your wallet, but not its keys. They never move to a new phone. Your words bring them back.',
   },
+  pinMissing: {
+    icon: KeyRound,
+    color: 'onchain',
+    title: 'Confirm that it’s you',
+    message: 'This wallet has no PIN yet. Enter its 12 words again, then set one.',
+  },
   storageUnavailable: {
     icon: ShieldAlert,
     color: 'destructive',
@@ -38,8 +44,11 @@ const STATUS_BY_STEP = {
     message: 'Some data could not be deleted yet. Try again, or restart your phone first.',
   },
 };
+const RETRY_STEPS = ['mnemonicRequired', 'storageUnavailable', 'wipeIncomplete'];
 
 export const STORED_WALLET_STEPS = Object.keys(STATUS_BY_STEP);
+/** The steps at which only the stored wallet's own words lead on. */
+export const MNEMONIC_ENTRY_STEPS = ['mnemonicRequired', 'pinMissing'];
 
 /** What a launch shows when the stores disagree about the wallet. It changes nothing unasked. */
 export function StoredWalletScreen() {
@@ -55,16 +64,17 @@ export function StoredWalletScreen() {
       footer={
         <>
           <ErrorNotice error={adoption.error ?? retry.error} />
-          {step === 'mnemonicRequired' && (
+          {MNEMONIC_ENTRY_STEPS.includes(step) && (
             <GlassButton label="Enter 12 words" onPress={() => router.navigate('/restore')} />
           )}
-          {step === 'existingWallet' ? (
+          {step === 'existingWallet' && (
             <GlassButton
               label="Use this wallet"
               isBusy={adoption.isPending}
               onPress={adoption.run}
             />
-          ) : (
+          )}
+          {RETRY_STEPS.includes(step) && (
             <GlassButton
               variant={step === 'mnemonicRequired' ? 'secondary' : 'primary'}
               label="Try again"

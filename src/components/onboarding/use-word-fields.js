@@ -5,6 +5,7 @@ import { hasErrorCode } from '../../core/errors.js';
 import {
   applyFieldText,
   EMPTY_WORDS,
+  findAppendIndex,
   findFieldError,
   findUnknownIndices,
 } from '../../core/seed/mnemonic-fields.js';
@@ -32,6 +33,12 @@ export function useWordFields({ onEdit }) {
     setFocusedIndex(null);
   }
 
+  /** `index` is null for an input outside the twelve fields. */
+  function handleFocus(index) {
+    setFocusedIndex(index);
+    setInputError(null);
+  }
+
   function focusField(index) {
     if (index === words.length) {
       stopTyping();
@@ -42,10 +49,10 @@ export function useWordFields({ onEdit }) {
   }
 
   /** Returns the result of `applyFieldText`, or null when the text was refused. */
-  function enterText(baseWords, index, text) {
+  function enterText(index, text) {
     onEdit();
     try {
-      const result = applyFieldText(baseWords, index, text);
+      const result = applyFieldText(words, index, text);
       setWords(result.words);
       setInputError(null);
       if (result.wordCount > 1) setHasPastedWords(true);
@@ -57,18 +64,19 @@ export function useWordFields({ onEdit }) {
   }
 
   function changeField(index, text) {
-    const result = enterText(words, index, text);
+    const result = enterText(index, text);
     if (result === null) stopTyping();
     else focusField(result.nextIndex);
   }
 
+  /** A whole mnemonic replaces the words in the fields; fewer words follow them. */
   function pasteText(text) {
-    enterText(EMPTY_WORDS, 0, text);
+    enterText(findAppendIndex(words), text);
     stopTyping();
   }
 
   function selectWord(index, word) {
-    const nextEmptyIndex = enterText(words, index, word).words.indexOf('');
+    const nextEmptyIndex = enterText(index, word).words.indexOf('');
     focusField(nextEmptyIndex === -1 ? words.length : nextEmptyIndex);
   }
 
@@ -94,7 +102,7 @@ export function useWordFields({ onEdit }) {
       isInvalid: unknownIndices.includes(index),
       returnKeyType: index === words.length - 1 ? 'done' : 'next',
       onChangeText: (text) => changeField(index, text),
-      onFocus: () => setFocusedIndex(index),
+      onFocus: () => handleFocus(index),
       onSubmitEditing: () => focusField(index + 1),
     };
   }
@@ -103,7 +111,7 @@ export function useWordFields({ onEdit }) {
     words,
     error,
     hasPastedWords,
-    leaveFields: () => setFocusedIndex(null),
+    leaveFields: () => handleFocus(null),
     getFieldProps,
     pasteText,
     /** Props of WordSuggestions for the word being typed. */

@@ -59,7 +59,7 @@ function OpenRequest({ walletId, request, tab, onTabChange, onPayment }) {
   const hardware = useHardwareRequest(walletId);
 
   const offer = getOffer({ tab, savings, lightning, hardware });
-  const noteError = useRequestTracking({ offer, note: request.note, onPayment });
+  const noteError = useRequestTracking({ offer, request, onPayment });
   const address = offer?.receiveAddress.address;
   const { text, qrPayload } = offer
     ? buildRequestText({ ...request, address, invoice: offer.invoice?.encoded })

@@ -9,7 +9,7 @@ import { useRuntime, useServices } from '../../providers/application.js';
  * `onPayment(activity)` when it is paid. `offer` is the one on screen, or null. `onPayment` must
  * be stable. Returns the error of saving the note, or null.
  */
-export function useRequestTracking({ offer, note, onPayment }) {
+export function useRequestTracking({ offer, request: { amountSat, note }, onPayment }) {
   const services = useServices();
   const { chain, lightning, labels } = useRuntime();
   const [addressNotes] = useState(() => createAddressNotes({ labels }));
@@ -34,8 +34,11 @@ export function useRequestTracking({ offer, note, onPayment }) {
 
   const address = receiveAddress?.address;
   useEffect(() => {
-    if (address) addressNotes.saveNote(address, note).then(() => setNoteError(null), setNoteError);
-  }, [addressNotes, address, note]);
+    if (!address) return;
+    addressNotes
+      .saveNote({ address, amountSat, note })
+      .then(() => setNoteError(null), setNoteError);
+  }, [addressNotes, address, amountSat, note]);
 
   return noteError;
 }

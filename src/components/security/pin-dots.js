@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../providers/theme.js';
+import { useAnnouncement } from '../common/use-announcement.js';
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, 0];
 const SHAKE_STEP_MS = 55;
@@ -15,6 +16,8 @@ const SHAKE_STEP_MS = 55;
 /** One dot per digit. The row shakes when `hasError` turns true. */
 export function PinDots({ digitCount, length, minLength, hasError }) {
   const styles = useStyles();
+  const progressText = `${digitCount} of ${length} digits entered`;
+  useAnnouncement(digitCount > 0 && progressText);
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -27,7 +30,7 @@ export function PinDots({ digitCount, length, minLength, hasError }) {
   return (
     <Animated.View
       accessible
-      aria-label={`${digitCount} of ${length} digits entered`}
+      aria-label={progressText}
       aria-live="polite"
       style={[styles.row, shakeStyle]}
     >

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useApplication } from '../../providers/application.js';
 
 const TICK_INTERVAL_MS = 1000;
-const TICKS_PER_SAVE = 5;
 
 /** The whole seconds left of the PIN lockout, or 0. */
 export function useLockoutSeconds() {
@@ -14,14 +13,9 @@ export function useLockoutSeconds() {
 
   useEffect(() => {
     if (lockoutEndMs === null) return undefined;
-    let tickCount = 0;
     const timer = setInterval(() => {
       renderAgain();
-      tickCount += 1;
-      if (tickCount % TICKS_PER_SAVE === 0 || pin.getLockoutRemainingMs() === 0) {
-        // Unsaved progress only makes the lockout longer after a restart.
-        pin.saveLockoutProgress().catch(() => {});
-      }
+      if (pin.getLockoutRemainingMs() === 0) clearInterval(timer);
     }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [pin, lockoutEndMs]);

@@ -9,7 +9,12 @@ import { decodeBackupFile, encodeBackupFile } from './backup-file.js';
 
 const STORAGE_KEY = 'backup';
 const FORMAT_VERSION = 1;
-const EMPTY_RECORD = { lastExportedAtMs: null, exportedDigest: null, pendingSettings: null };
+const EMPTY_RECORD = {
+  lastExportedAtMs: null,
+  exportedDigest: null,
+  pendingSettings: null,
+  isImportUnfinished: false,
+};
 
 /**
  * Exports and imports the backup file, and tracks whether the last one is out of date.
@@ -78,6 +83,7 @@ export function createBackupService(dependencies) {
   async function start() {
     record = decodeRecord(FORMAT_VERSION, await database.get(STORAGE_KEY)) ?? EMPTY_RECORD;
     publishRecord();
+    store.setState({ hasImportFailed: record.isImportUnfinished });
     subscriptions = [
       ...[settings, registry, labels].map((source) => source.store.subscribe(scheduleRefresh)),
       lightning.store.subscribe(handleLightningChange),
@@ -99,7 +105,7 @@ export function createBackupService(dependencies) {
     });
   }
 
-  /** Builds the file and opens the share sheet with it. */
+  /** Builds the file and opens the share sheet with it. Only iOS reports a cancelled sheet. */
   async function exportBackup() {
     const contents = await collectContents(dependencies);
     const bytes = await vault.withSeed(async (seed) => {
@@ -108,7 +114,8 @@ export function createBackupService(dependencies) {
       await decodeBackupFile({ seed, network, bytes: fileBytes });
       return fileBytes;
     });
-    await files.shareFile({ name: `backup-${contents.createdAt.slice(0, 10)}.holdfast`, bytes });
+    const name = `backup-${contents.createdAt.slice(0, 10)}.holdfast`;
+    if ((await files.shareFile({ name, bytes })) === 'cancelled') return;
     await runTask(async () => {
       await recordExport(contents);
       await refreshStatus();
@@ -126,11 +133,14 @@ export function createBackupService(dependencies) {
   function importContents(contents) {
     return runTask(async () => {
       try {
+        // Stored first, so that the next launch knows of an import that was killed.
+        await updateRecord({ isImportUnfinished: true });
         const protectedChanges = await mergeContents(dependencies, contents);
         if (Object.keys(protectedChanges).length > 0) {
           await updateRecord({ pendingSettings: protectedChanges });
         }
         if (Date.parse(contents.createdAt) > record.lastExportedAtMs) await recordExport(contents);
+        await updateRecord({ isImportUnfinished: false });
         store.setState({ hasImportFailed: false });
       } catch (error) {
         store.setState({ hasImportFailed: true });

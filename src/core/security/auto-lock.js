@@ -1,17 +1,17 @@
 export const AUTO_LOCK_TIMEOUT_MS = 60_000;
 
 /**
- * Calls `lock` when the app returns from AUTO_LOCK_TIMEOUT_MS or more in the background.
- * Returns the function that stops watching.
+ * Calls `listener` when the app returns from `timeoutMs` or more in the background.
+ * Returns the unsubscribe function.
  */
-export function startAutoLock({ appState, clock, lock }) {
+export function subscribeToBackgroundTimeout({ appState, clock }, timeoutMs, listener) {
   let backgroundStart = null;
 
   function hasTimedOut({ wallMs, monotonicMs }) {
     // The monotonic clock stops while the phone sleeps, and the wall clock can be set back.
     const wallElapsedMs = clock.now() - wallMs;
     const elapsedMs = Math.max(wallElapsedMs, clock.getMonotonicMs() - monotonicMs);
-    return wallElapsedMs < 0 || elapsedMs >= AUTO_LOCK_TIMEOUT_MS;
+    return wallElapsedMs < 0 || elapsedMs >= timeoutMs;
   }
 
   return appState.subscribe((state) => {
@@ -19,7 +19,7 @@ export function startAutoLock({ appState, clock, lock }) {
       backgroundStart ??= { wallMs: clock.now(), monotonicMs: clock.getMonotonicMs() };
       return;
     }
-    if (backgroundStart !== null && hasTimedOut(backgroundStart)) lock();
+    if (backgroundStart !== null && hasTimedOut(backgroundStart)) listener();
     if (state === 'active') backgroundStart = null;
   });
 }

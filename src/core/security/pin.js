@@ -21,8 +21,8 @@ const HASH_OPTIONS = { c: 1000, dkLen: 32 };
  * The PIN and its one attempt counter. Every fifth wrong PIN in a row starts a lockout that is
  * twice as long as the one before.
  *
- * A lockout runs on the monotonic clock and is stored as a remaining duration. The wall clock,
- * which the user can set, has no part in it, so time with the app closed does not count.
+ * A lockout runs on the monotonic clock, which counts from the phone's boot and so goes on while
+ * the app is closed. The wall clock, which the user can set, has no part in it.
  */
 export function createPinGuard({ item, clock }) {
   const store = createStore(() => ({ pinLength: null, lockoutEndMs: null }));
@@ -31,10 +31,21 @@ export function createPinGuard({ item, clock }) {
   function publishRecord(record) {
     store.setState({
       pinLength: record?.pinLength ?? null,
-      lockoutEndMs: record?.lockoutRemainingMs
-        ? clock.getMonotonicMs() + record.lockoutRemainingMs
-        : null,
+      lockoutEndMs: record?.lockout ? getLockoutEndMs(record.lockout) : null,
     });
+  }
+
+  function createLockout(remainingMs) {
+    return remainingMs > 0 ? { remainingMs, savedAtMonotonicMs: clock.getMonotonicMs() } : null;
+  }
+
+  /**
+   * A clock that is behind `savedAtMonotonicMs` restarted from 0 after the save. A restart that is
+   * not detected only makes the lockout longer.
+   */
+  function getLockoutEndMs({ remainingMs, savedAtMonotonicMs }) {
+    const hasClockRestarted = clock.getMonotonicMs() < savedAtMonotonicMs;
+    return (hasClockRestarted ? 0 : savedAtMonotonicMs) + remainingMs;
   }
 
   async function writeRecord(record) {
@@ -67,12 +78,12 @@ export function createPinGuard({ item, clock }) {
     const failedRecord = {
       ...record,
       failedAttemptCount,
-      lockoutRemainingMs: getLockoutDurationMs(failedAttemptCount),
+      lockout: createLockout(getLockoutDurationMs(failedAttemptCount)),
     };
     await item.write(failedRecord);
 
     if (equalBytes(await hashPin(pin, hexToBytes(record.salt)), hexToBytes(record.pinHash))) {
-      await writeRecord({ ...record, failedAttemptCount: 0, lockoutRemainingMs: 0 });
+      await writeRecord({ ...record, failedAttemptCount: 0, lockout: null });
       return;
     }
     publishRecord(failedRecord);
@@ -90,7 +101,7 @@ export function createPinGuard({ item, clock }) {
       salt: bytesToHex(salt),
       pinLength: pin.length,
       failedAttemptCount: 0,
-      lockoutRemainingMs: 0,
+      lockout: null,
     });
   }
 
@@ -98,9 +109,7 @@ export function createPinGuard({ item, clock }) {
     if (store.getState().lockoutEndMs === null) return;
     const record = await item.read();
     if (record === null) return;
-    const lockoutRemainingMs = Math.ceil(getLockoutRemainingMs());
-    await item.write({ ...record, lockoutRemainingMs });
-    if (lockoutRemainingMs === 0) store.setState({ lockoutEndMs: null });
+    await writeRecord({ ...record, lockout: createLockout(getLockoutRemainingMs()) });
   }
 
   async function removePin() {
@@ -118,7 +127,7 @@ export function createPinGuard({ item, clock }) {
     verify: (pin) => enqueueTask(() => verifyPin(pin)),
     /** Stores a PIN and resets the counter. The caller has authorised this. */
     replace: (pin) => enqueueTask(() => replacePin(pin)),
-    /** Stores how much of the lockout is left, so that a restart continues from there. */
+    /** Stores how much of the lockout is left, so that a reboot continues from there. */
     saveLockoutProgress: () => enqueueTask(saveLockoutProgress),
     remove: () => enqueueTask(removePin),
   };

@@ -8,20 +8,26 @@ import { createPinGuard } from './pin.js';
 import { createSecureItems } from './secure-items.js';
 
 const DAY_MS = 86_400_000;
+const UPTIME_MS = 500_000;
 
 async function setUpPin() {
   const secureStore = createFakeSecureStore();
   // A clock that only the test moves makes the durations exact.
   const runningClock = createFakeClock();
-  let monotonicMs = 0;
+  let monotonicMs = UPTIME_MS;
   const clock = { ...runningClock, getMonotonicMs: () => monotonicMs };
   const item = createSecureItems(secureStore).pin;
 
   async function restart() {
-    monotonicMs = 0;
     const restartedPin = createPinGuard({ item, clock });
     await restartedPin.load();
     return restartedPin;
+  }
+
+  /** Restarts the phone, and launches the app `uptimeMs` later. */
+  function reboot(uptimeMs) {
+    monotonicMs = uptimeMs;
+    return restart();
   }
 
   function advance(durationMs) {
@@ -31,7 +37,7 @@ async function setUpPin() {
 
   const pin = await restart();
   await pin.replace(TEST_PIN);
-  return { pin, item, secureStore, clock, restart, advance };
+  return { pin, item, secureStore, clock, restart, reboot, advance };
 }
 
 async function enterWrongPins(pin, attemptCount) {
@@ -106,12 +112,33 @@ test('setting the clock forward and restarting does not shorten a lockout', asyn
   assert.equal((await restart()).getLockoutRemainingMs(), 60_000);
 });
 
-test('a restart continues a lockout from its saved progress', async () => {
+test('time with the app closed counts towards a lockout', async () => {
   const { pin, advance, restart } = await setUpPin();
   await enterWrongPins(pin, 5);
   advance(45_000);
-  await pin.saveLockoutProgress();
   assert.equal((await restart()).getLockoutRemainingMs(), 15_000);
+});
+
+test('a reboot shortens a lockout only by the time since the boot', async () => {
+  const { pin, reboot } = await setUpPin();
+  await enterWrongPins(pin, 5);
+  assert.equal((await reboot(20_000)).getLockoutRemainingMs(), 40_000);
+});
+
+test('a reboot continues a lockout from its saved progress', async () => {
+  const { pin, advance, reboot } = await setUpPin();
+  await enterWrongPins(pin, 5);
+  advance(45_000);
+  await pin.saveLockoutProgress();
+  assert.equal((await reboot(0)).getLockoutRemainingMs(), 15_000);
+});
+
+test('saved progress is not counted twice', async () => {
+  const { pin, advance, restart } = await setUpPin();
+  await enterWrongPins(pin, 5);
+  advance(20_000);
+  await pin.saveLockoutProgress();
+  assert.equal((await restart()).getLockoutRemainingMs(), 40_000);
 });
 
 test('concurrent attempts are all counted', async () => {

@@ -11,8 +11,10 @@ export function createSecureItems(secureStore) {
   return {
     /** `{ walletId, mnemonic, passphrase }` */
     secret: createSecureItem(secureStore, 'secret', 'whenUnlocked'),
-    /** `{ pinHash, salt, pinLength, failedAttemptCount, lockoutRemainingMs }` */
+    /** `{ pinHash, salt, pinLength, failedAttemptCount, lockout }` */
     pin: createSecureItem(secureStore, 'pin', 'whenUnlocked'),
+    /** `true` from a wallet's creation to its first PIN. Until then it has shown no address. */
+    unusedWalletMarker: createSecureItem(secureStore, 'unusedWalletMarker', 'whenUnlocked'),
     /** `{ installationId, identityXpub, keys }` */
     installation: createSecureItem(secureStore, 'installation', 'afterFirstUnlock'),
     /** `true` from the start of a wipe to its end. */

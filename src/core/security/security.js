@@ -4,7 +4,7 @@ import { HOT_WALLET_ID } from '../constants.js';
 import { WalletError } from '../errors.js';
 import { createSerialQueue } from '../scheduling.js';
 import { generateMnemonic, parseMnemonic } from '../seed/mnemonic.js';
-import { startAutoLock } from './auto-lock.js';
+import { AUTO_LOCK_TIMEOUT_MS, subscribeToBackgroundTimeout } from './auto-lock.js';
 import { createPinGuard } from './pin.js';
 import { createSecureItems } from './secure-items.js';
 import { buildOnboardingState, readStoredState } from './stored-state.js';
@@ -13,6 +13,7 @@ import { createWalletInstaller } from './wallet-installer.js';
 import { createWiper } from './wipe.js';
 
 const LOADING_STATE = { phase: 'loading', hasWallet: false, onboardingStep: null };
+const RESTORE_STEPS = ['welcome', 'mnemonicRequired', 'pinMissing', 'backup', 'pin'];
 
 /**
  * The wallet's life cycle: creation, restore, the lock and the wipe.
@@ -29,6 +30,8 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
   const installer = createWalletInstaller({ services, registry, items, pin });
   const wiper = createWiper({ services, settings, registry, items, pin, stopRuntime });
   let subscriptions = [];
+  // From a restore to its first PIN, the words that were just entered stand in for the PIN.
+  let isMnemonicVerified = false;
 
   async function loadState() {
     const isForeground = appState.getState() === 'active';
@@ -41,7 +44,9 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
         return;
       }
     }
-    store.setState(await readStoredState({ items, pin, registry, isForeground }));
+    store.setState(
+      await readStoredState({ items, pin, registry, isForeground, isMnemonicVerified }),
+    );
   }
 
   /** Runs a task that writes to storage, and then shows what is stored, also after a failure. */
@@ -67,7 +72,7 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
   }
 
   function handleAppState(state) {
-    // Unsaved progress only makes the lockout longer after a restart.
+    // Unsaved progress only makes the lockout longer after a reboot.
     if (state === 'background') pin.saveLockoutProgress().catch(() => {});
     if (state !== 'active') return;
     enqueueTask(async () => {
@@ -77,7 +82,10 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
 
   function start() {
     stop();
-    subscriptions = [startAutoLock({ appState, clock, lock }), appState.subscribe(handleAppState)];
+    subscriptions = [
+      subscribeToBackgroundTimeout(services, AUTO_LOCK_TIMEOUT_MS, lock),
+      appState.subscribe(handleAppState),
+    ];
     return enqueueTask(loadState);
   }
 
@@ -97,18 +105,29 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
    * here, since that wallet has never shown an address.
    */
   function restoreWallet({ mnemonic, passphrase }) {
-    return updateStorage(['welcome', 'mnemonicRequired', 'backup', 'pin'], async () => {
+    return updateStorage(RESTORE_STEPS, async () => {
       const secret = { mnemonic: parseMnemonic(mnemonic), passphrase: passphrase || null };
-      const wallet = await installer.prepareWallet(secret, 'restored');
-      const { onboardingStep, hasWallet } = store.getState();
-      if (onboardingStep === 'mnemonicRequired') return installer.reinstallSecret(wallet);
-      if (hasWallet) await discardUnusedWallet();
-      return installer.installNewWallet(wallet);
+      const isPinMissing = store.getState().onboardingStep === 'pinMissing';
+      await (isPinMissing ? confirmStoredSecret(secret) : installSecret(secret));
+      isMnemonicVerified = true;
     });
   }
 
+  async function confirmStoredSecret(secret) {
+    await vault.verifySecret(secret);
+    await markBackedUp();
+  }
+
+  async function installSecret(secret) {
+    const wallet = await installer.prepareWallet(secret, 'restored');
+    const { onboardingStep, hasWallet } = store.getState();
+    if (onboardingStep === 'mnemonicRequired') return installer.reinstallSecret(wallet);
+    if (hasWallet) await discardUnusedWallet();
+    return installer.installNewWallet(wallet);
+  }
+
   async function discardUnusedWallet() {
-    if (registry.getWallet(HOT_WALLET_ID).origin !== 'created' || pin.isSet()) {
+    if (pin.isSet() || !(await items.unusedWalletMarker.read())) {
       throw new WalletError('WALLET_EXISTS', 'the stored wallet may hold funds');
     }
     // The user may have chosen a server for the restore.
@@ -129,6 +148,8 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
     return enqueueTask(async () => {
       assertState('onboardingStep', ['backup', 'pin']);
       await pin.replace(newPin);
+      isMnemonicVerified = false;
+      await items.unusedWalletMarker.remove();
       store.setState({ onboardingStep: 'biometrics' });
     });
   }
@@ -144,9 +165,13 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
   }
 
   function lock() {
-    if (store.getState().hasWallet && pin.isSet()) {
-      store.setState({ phase: 'locked', onboardingStep: null });
-    }
+    if (!pin.isSet()) enqueueTask(expireMnemonicVerification);
+    else if (store.getState().hasWallet) store.setState({ phase: 'locked', onboardingStep: null });
+  }
+
+  function expireMnemonicVerification() {
+    if (isMnemonicVerified) store.setState(buildOnboardingState('pinMissing', true));
+    isMnemonicVerified = false;
   }
 
   function openLock() {
@@ -188,6 +213,7 @@ export function createSecurity({ services, settings, registry, stopRuntime }) {
   function wipe() {
     return enqueueTask(async () => {
       await wiper.beginWipe();
+      isMnemonicVerified = false;
       store.setState(LOADING_STATE);
       await loadState();
     });

@@ -13,15 +13,19 @@ export function buildOnboardingState(onboardingStep, hasWallet = false) {
  * | Secret     | Registry record and installation | Result                       |
  * | ---------- | -------------------------------- | ---------------------------- |
  * | missing    | no record                        | 'welcome'                    |
- * | readable   | both, for one wallet             | locked, or 'backup' or 'pin' |
+ * | readable   | both, for one wallet             | locked, if it has a PIN      |
  * | readable   | anything else                    | 'existingWallet'             |
  * | missing    | a record                         | 'mnemonicRequired'           |
  * | unreadable | a record                         | 'mnemonicRequired'           |
  * | unreadable | no record                        | 'storageUnavailable'         |
+ *
+ * Without a PIN, onboarding resumes at 'backup' or 'pin' only for an unused wallet or once
+ * `isMnemonicVerified`. Otherwise the step is 'pinMissing', since the wallet may hold funds.
  */
-export async function readStoredState({ items, pin, registry, isForeground }) {
+export async function readStoredState({ items, pin, registry, isForeground, isMnemonicVerified }) {
   const record = registry.getWallet(HOT_WALLET_ID);
   let isInstalled = false;
+  let isUnused;
   try {
     const installation = await items.installation.read();
     isInstalled = record !== null && installation?.identityXpub === getIdentityXpub(record);
@@ -29,6 +33,7 @@ export async function readStoredState({ items, pin, registry, isForeground }) {
       return buildOnboardingState(record ? 'mnemonicRequired' : 'welcome');
     }
     await pin.load();
+    isUnused = !pin.isSet() && (await items.unusedWalletMarker.read());
   } catch (error) {
     if (!isUnreadableItemError(error)) throw error;
     // In the background the phone can be locked, which says nothing about the wallet.
@@ -38,5 +43,6 @@ export async function readStoredState({ items, pin, registry, isForeground }) {
 
   if (!isInstalled) return buildOnboardingState('existingWallet');
   if (pin.isSet()) return { phase: 'locked', hasWallet: true, onboardingStep: null };
+  if (!isUnused && !isMnemonicVerified) return buildOnboardingState('pinMissing', true);
   return buildOnboardingState(record.backedUp ? 'pin' : 'backup', true);
 }

@@ -9,6 +9,7 @@ import {
   launchWithWallet,
 } from '../../../dev/fixtures/security-harness.js';
 import { waitUntil } from '../../../dev/wait-until.js';
+import { AUTO_LOCK_TIMEOUT_MS } from './auto-lock.js';
 
 const getState = ({ security }) => security.store.getState();
 
@@ -43,6 +44,62 @@ describe('after a reinstall that only secure storage survived', () => {
       app.registry.getWallet('hot').accounts,
       app.original.registry.getWallet('hot').accounts,
     );
+  });
+});
+
+describe('a wallet that may hold funds and has no PIN', () => {
+  async function launchRestored() {
+    const app = await launchSecurity();
+    await app.security.restoreWallet({ mnemonic: TEST_MNEMONIC });
+    return app;
+  }
+
+  async function assertMnemonicIsNeeded(app) {
+    assert.equal(getState(app).onboardingStep, 'pinMissing');
+    await assert.rejects(app.security.setPin(TEST_PIN), { code: 'SECURITY_STATE_INVALID' });
+  }
+
+  test('needs its words after a restart', async () => {
+    const { services } = await launchRestored();
+    await assertMnemonicIsNeeded(await launchSecurity(services));
+  });
+
+  test('needs its words after the auto-lock timeout', async () => {
+    const app = await launchRestored();
+    app.services.appState.setState('background');
+    app.services.clock.advance(AUTO_LOCK_TIMEOUT_MS);
+    app.services.appState.setState('active');
+    await app.security.reload();
+    await assertMnemonicIsNeeded(app);
+  });
+
+  test('needs its words after a reinstall', async () => {
+    const { secureStore } = (await launchRestored()).services;
+    const app = await launchSecurity(createSecurityServices({ secureStore }));
+    await app.security.adoptExistingWallet();
+    await assertMnemonicIsNeeded(app);
+  });
+
+  test('needs its words when it was created here and secure storage lost the PIN', async () => {
+    const { security, services } = await launchSecurity();
+    await security.createWallet();
+    await security.setPin(TEST_PIN);
+    services.secureStore.items.delete('pin');
+    await assertMnemonicIsNeeded(await launchSecurity(services));
+  });
+
+  test('refuses the words of another wallet', async () => {
+    const app = await launchSecurity((await launchRestored()).services);
+    await assert.rejects(app.security.restoreWallet({ mnemonic: OTHER_MNEMONIC }), {
+      code: 'WALLET_MISMATCH',
+    });
+    await assertMnemonicIsNeeded(app);
+  });
+
+  test('goes on to Set PIN with its own words', async () => {
+    const app = await launchSecurity((await launchRestored()).services);
+    await app.security.restoreWallet({ mnemonic: TEST_MNEMONIC });
+    assert.equal(getState(app).onboardingStep, 'pin');
   });
 });
 
@@ -138,7 +195,7 @@ test('a secret from a newer release is refused and left alone', async () => {
 
 test('a restore that is killed after any write can be completed', async () => {
   const resumedSteps = new Set();
-  for (let writeCount = 0; !resumedSteps.has('pin'); writeCount += 1) {
+  for (let writeCount = 0; !resumedSteps.has('pinMissing'); writeCount += 1) {
     const services = createSecurityServices();
     const killed = await launchSecurity(interruptAfterWrites(services, writeCount).services);
     await Promise.allSettled([killed.security.restoreWallet({ mnemonic: TEST_MNEMONIC })]);
@@ -146,10 +203,35 @@ test('a restore that is killed after any write can be completed', async () => {
     const app = await launchSecurity(services);
     const step = getState(app).onboardingStep;
     resumedSteps.add(step);
-    if (step === 'welcome') await app.security.restoreWallet({ mnemonic: TEST_MNEMONIC });
     if (step === 'existingWallet') await app.security.adoptExistingWallet();
+    await app.security.restoreWallet({ mnemonic: TEST_MNEMONIC });
     await app.security.setPin(TEST_PIN);
     assert.equal(await app.security.vault.readMnemonic(), TEST_MNEMONIC);
   }
-  assert.deepEqual([...resumedSteps], ['welcome', 'existingWallet', 'pin']);
+  assert.deepEqual([...resumedSteps], ['welcome', 'existingWallet', 'pinMissing']);
+});
+
+test('a creation that is killed after any write can be completed without the words', async () => {
+  const resumedSteps = new Set();
+  for (let writeCount = 0; !resumedSteps.has('backup'); writeCount += 1) {
+    const services = createSecurityServices();
+    const killed = await launchSecurity(interruptAfterWrites(services, writeCount).services);
+    await Promise.allSettled([killed.security.createWallet()]);
+
+    const app = await launchSecurity(services);
+    const step = getState(app).onboardingStep;
+    resumedSteps.add(step);
+    if (step === 'welcome') await app.security.createWallet();
+    if (step === 'existingWallet') await app.security.adoptExistingWallet();
+    assert.equal(getState(app).onboardingStep, 'backup');
+  }
+});
+
+test('a restore after an interrupted creation still needs its words after a restart', async () => {
+  const { security, services } = await launchSecurity();
+  await security.createWallet();
+  services.secureStore.items.delete('secret');
+  await services.database.clear();
+  await (await launchSecurity(services)).security.restoreWallet({ mnemonic: TEST_MNEMONIC });
+  assert.equal(getState(await launchSecurity(services)).onboardingStep, 'pinMissing');
 });

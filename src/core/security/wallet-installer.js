@@ -20,7 +20,7 @@ export function isUnreadableItemError(error) {
 export function createWalletInstaller({ services, registry, items, pin }) {
   const { network, clock, database, lightningDatabase } = services;
 
-  /** Derives what `install` stores, and so validates `secret`. Nothing is written. */
+  /** Derives what an installation stores, and so validates `secret`. Nothing is written. */
   function prepareWallet(secret, origin) {
     return withDerivedSeed(secret, async (seed) => ({
       secret,
@@ -60,8 +60,10 @@ export function createWalletInstaller({ services, registry, items, pin }) {
     await items.installation.write({ installationId, identityXpub, keys });
   }
 
-  async function writeSecret(secret) {
+  async function writeSecret({ secret, record }) {
     await pin.remove();
+    if (record.origin === 'created') await items.unusedWalletMarker.write(true);
+    else await items.unusedWalletMarker.remove();
     await items.secret.write({ walletId: HOT_WALLET_ID, ...secret });
   }
 
@@ -70,7 +72,7 @@ export function createWalletInstaller({ services, registry, items, pin }) {
     if ((await items.secret.read()) !== null) {
       throw new WalletError('WALLET_EXISTS', 'secure storage already holds a secret');
     }
-    await writeSecret(wallet.secret);
+    await writeSecret(wallet);
     await saveRecordAndInstallation(wallet);
   }
 
@@ -80,7 +82,7 @@ export function createWalletInstaller({ services, registry, items, pin }) {
     if (storedRecord === null) {
       throw new WalletError('WALLET_MISMATCH', 'secret does not derive the registry record');
     }
-    await writeSecret(wallet.secret);
+    await writeSecret(wallet);
     await saveRecordAndInstallation({
       ...wallet,
       record: { ...storedRecord, origin: 'restored', backedUp: true },

@@ -20,6 +20,7 @@ export function createWiper({ services, settings, registry, items, pin, stopRunt
     await items.secret.remove();
     await items.installation.remove();
     await pin.remove();
+    await items.unusedWalletMarker.remove();
     await services.lightningDatabase.clear();
     await services.database.clear();
     await services.cacheStorage.clear();

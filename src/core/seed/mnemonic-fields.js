@@ -18,8 +18,9 @@ export const EMPTY_WORDS = Object.freeze(Array(MNEMONIC_WORD_COUNT).fill(''));
 export function applyFieldText(words, index, text) {
   const enteredWords = splitMnemonicText(text);
   const wordCount = enteredWords.length;
-  if (wordCount === 0)
+  if (wordCount === 0) {
     return { words: replaceWords(words, index, ['']), nextIndex: index, wordCount };
+  }
 
   const startIndex = wordCount >= MNEMONIC_WORD_COUNT ? 0 : index;
   const endIndex = startIndex + wordCount;
@@ -30,6 +31,11 @@ export function applyFieldText(words, index, text) {
     nextIndex: isWordFinished ? endIndex : index,
     wordCount,
   };
+}
+
+/** The index after the last field that holds a word. */
+export function findAppendIndex(words) {
+  return Math.max(0, ...words.map((word, index) => (word === '' ? 0 : index + 1)));
 }
 
 /** The indices of the words that are not on the list. The one being typed may be incomplete. */

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { TEST_MNEMONIC } from '../../../dev/fixtures/credentials.js';
-import { applyFieldText, EMPTY_WORDS, findFieldError, parseFields } from './mnemonic-fields.js';
+import {
+  applyFieldText,
+  EMPTY_WORDS,
+  findAppendIndex,
+  findFieldError,
+  parseFields,
+} from './mnemonic-fields.js';
 
 const WORDS = TEST_MNEMONIC.split(' ');
 
@@ -20,6 +26,11 @@ test('a few words fill the fields from the one they were pasted into', () => {
     nextIndex: 8,
     wordCount: 2,
   });
+});
+
+test('pasted words follow the last word that is filled in', () => {
+  const forms = [EMPTY_WORDS, EMPTY_WORDS.with(4, 'wave'), WORDS];
+  assert.deepEqual(forms.map(findAppendIndex), [0, 5, 12]);
 });
 
 test('typing stays in its field', () => {

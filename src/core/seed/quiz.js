@@ -1,6 +1,6 @@
 import { randomBytes } from '@noble/hashes/utils.js';
 
-import { MNEMONIC_WORD_COUNT } from './mnemonic.js';
+import { MNEMONIC_WORD_COUNT, splitMnemonicText } from './mnemonic.js';
 
 const QUIZ_WORD_COUNT = 3;
 
@@ -15,7 +15,7 @@ export function pickQuizIndices() {
   return [...indices].sort((left, right) => left - right);
 }
 
-/** Whether `answer` is word `index` of `mnemonic`. Case and outer spaces do not matter. */
+/** Whether `answer` is word `index` of `mnemonic`. It is read as Restore reads it. */
 export function isQuizAnswerCorrect(mnemonic, index, answer) {
-  return answer.trim().toLowerCase() === mnemonic.split(' ')[index];
+  return splitMnemonicText(answer).join(' ') === mnemonic.split(' ')[index];
 }

@@ -18,6 +18,10 @@ test('an answer may differ in case and outer spaces', () => {
   assert.equal(isQuizAnswerCorrect(TEST_MNEMONIC, 1, ' Winner '), true);
 });
 
+test('an answer may end in the full stop that a double space types', () => {
+  assert.equal(isQuizAnswerCorrect(TEST_MNEMONIC, 1, 'winner. '), true);
+});
+
 test('a word from another position is wrong', () => {
   assert.equal(isQuizAnswerCorrect(TEST_MNEMONIC, 1, 'legal'), false);
 });

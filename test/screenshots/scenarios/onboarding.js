@@ -72,3 +72,16 @@ export async function storedWallet(phone) {
   });
   await phone.capture('words-required');
 }
+
+export async function pinMissing(phone) {
+  await phone.run(async ({ application: { security } }, mnemonic) => {
+    await security.restoreWallet({ mnemonic });
+    security.lock();
+  }, TEST_MNEMONIC);
+  await phone.waitForText('no PIN yet');
+  await phone.capture('pin-missing');
+  await phone.press('Enter 12 words');
+  await phone.capture('pin-missing-words');
+  await phone.run(({ services }) => services.appState.setState('inactive'));
+  await phone.capture('privacy-cover');
+}
