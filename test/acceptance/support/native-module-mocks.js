@@ -6,7 +6,6 @@ jest.mock('../../../src/route-context.js', () => ({
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
 jest.mock('expo-constants', () => ({
@@ -46,3 +45,8 @@ jest.mock('react-native-android-widget', () => ({
 jest.mock('react-native-background-actions', () => ({}));
 jest.mock('react-native-tcp-socket', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
+  cancelScheduledNotificationAsync: async () => {},
+  cancelAllScheduledNotificationsAsync: async () => {},
+}));
