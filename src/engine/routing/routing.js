@@ -1,53 +1,54 @@
 import * as ldk from 'lightningdevkit';
 
-import { getLdkNetwork, readNumberOption, readOption } from '../ldk-values.js';
+import { createChannelTable } from './channel-table.js';
+import { createGossipHandler, createGossipSender } from './gossip-handler.js';
+import { createGossipSync } from './gossip-sync.js';
+import { createGraphStorage } from './graph-storage.js';
+import { createLdkGraph } from './ldk-graph.js';
+import { createPathScoring } from './path-scoring.js';
+import { createRoutingRows } from './routing-rows.js';
 
-/** The network graph, the scorer, the router and the handler of gossip messages. */
-export function createRouting({ network, logger, entropySource, getNowMs }) {
-  const graph = ldk.NetworkGraph.constructor_new(getLdkNetwork(network), logger);
-  const gossipSync = ldk.P2PGossipSync.constructor_new(
-    graph,
-    ldk.Option_UtxoLookupZ.constructor_none(),
-    logger,
-  );
-  const scorer = ldk.ProbabilisticScorer.constructor_new(
-    ldk.ProbabilisticScoringDecayParameters.constructor_default(),
-    graph,
-    logger,
-  );
-  const lockableScore = ldk.MultiThreadedLockableScore.constructor_new(scorer.as_Score());
+/**
+ * The network graph, the scorer, the router and the handler of gossip messages. The router works
+ * at once, over whatever part of the graph is known; the stored rows load in later steps.
+ */
+export function createRouting({ network, logger, entropySource, getNowMs, isPeerConnected, host }) {
+  const getNowSeconds = () => Math.floor(getNowMs() / 1000);
+  const graph = createLdkGraph(network);
+  const { networkGraph, chainHash } = graph;
+  const table = createChannelTable({ graph, getNowSeconds });
+  const rows = createRoutingRows({ network, host });
+  const storage = createGraphStorage({ rows, table });
+  const scoring = createPathScoring({ graph, table, rows, logger, getNowSeconds });
+  const sender = createGossipSender(chainHash);
+  const sync = createGossipSync({ table, storage, sender, isPeerConnected, getNowSeconds });
   const router = ldk.DefaultRouter.constructor_new(
-    graph,
+    networkGraph,
     logger,
     entropySource,
-    lockableScore.as_LockableScore(),
+    ldk.MultiThreadedLockableScore.constructor_new(scoring.scorer.as_Score()).as_LockableScore(),
     ldk.ProbabilisticScoringFeeParameters.constructor_default(),
   );
+  const messageRouter = ldk.DefaultMessageRouter.constructor_new(networkGraph, entropySource);
 
-  function handleEvent(event) {
-    const nowSeconds = BigInt(Math.floor(getNowMs() / 1000));
-    if (event instanceof ldk.Event_PaymentPathSuccessful) {
-      scorer.as_ScoreUpdate().payment_path_successful(event.path, nowSeconds);
-    } else if (event instanceof ldk.Event_PaymentPathFailed) {
-      const update = event.failure.network_update && readOption(event.failure.network_update);
-      if (update) graph.handle_network_update(update);
-      if (readNumberOption(event.short_channel_id) === null) return;
-      const shortChannelId = readOption(event.short_channel_id);
-      scorer.as_ScoreUpdate().payment_path_failed(event.path, shortChannelId, nowSeconds);
-    }
+  function getState() {
+    if (!scoring.isLoaded()) return { status: 'loading', progress: 0 };
+    const progress = sync.getProgress();
+    if (progress !== null) return { status: 'syncing', progress };
+    return storage.hasSynced() ? { status: 'ready', progress: 1 } : { status: 'idle', progress: 0 };
   }
+
+  storage.loadChannels(scoring.loadResults);
 
   return {
     router: router.as_Router(),
-    messageRouter: ldk.DefaultMessageRouter.constructor_new(
-      graph,
-      entropySource,
-    ).as_MessageRouter(),
-    messageHandler: gossipSync.as_RoutingMessageHandler(),
-    getState: () => ({ status: 'ready', progress: 1 }),
-    handleEvent,
+    messageRouter: messageRouter.as_MessageRouter(),
+    messageHandler: createGossipHandler({ chainHash, sender, sync }),
+    getState,
+    handleEvent: scoring.handleEvent,
     tick() {
-      scorer.as_ScoreUpdate().time_passed(BigInt(Math.floor(getNowMs() / 1000)));
+      sync.tick();
+      scoring.decayScores();
     },
   };
 }
