@@ -68,6 +68,7 @@ export default {
   plugins: [
     './plugins/with-no-remote-services.cjs',
     './plugins/with-no-android-backup.cjs',
+    './plugins/with-no-http-cache.cjs',
     './plugins/with-no-recents-preview.cjs',
     './plugins/with-private-widget-images.cjs',
     './plugins/with-single-location-permission.cjs',

@@ -1,13 +1,10 @@
 import { Camera } from 'expo-camera';
 
-/** The camera permission: 'granted', 'undetermined', 'denied' (may ask again) or 'blocked'. */
+import { convertPermission } from './permission.js';
+
 export function createCamera() {
   return {
-    getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
-    requestPermission: async () => toPermission(await Camera.requestCameraPermissionsAsync()),
+    getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
+    requestPermission: async () => convertPermission(await Camera.requestCameraPermissionsAsync()),
   };
-}
-
-function toPermission({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }

@@ -1,10 +1,11 @@
 import * as Location from 'expo-location';
 
+import { convertPermission } from './permission.js';
+
 const MAX_POSITION_AGE_MS = 2 * 60_000;
 // The library sets no timeout, and indoors a fix may never arrive.
 const POSITION_TIMEOUT_MS = 15_000;
 
-/** A permission is 'granted', 'undetermined', 'denied' or 'blocked' (cannot be asked again). */
 export function createLocation() {
   return {
     getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
@@ -16,10 +17,6 @@ export function createLocation() {
       return { lat: coords.latitude, lon: coords.longitude };
     },
   };
-}
-
-function convertPermission({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }
 
 function getCurrentPosition() {

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fetch } from 'expo/fetch';
 
 import { DEFAULT_PEERS } from '../core/lightning/default-peers.js';
 import { createPriceClient } from '../core/prices/price-client.js';
@@ -12,6 +11,7 @@ import { createChainClient } from './chain-client.js';
 import { clipboard } from './clipboard.js';
 import { createConnectivity } from './connectivity.js';
 import { createDatabase } from './database.js';
+import { fetch } from './fetch.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { createLedgerSigner } from './ledger/ledger-signer.js';

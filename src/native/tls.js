@@ -27,6 +27,8 @@ export function openTlsSocket({ host, port, onSecure, onData, onClose }) {
 
   socket.setEncoding('utf8');
   socket.on('data', onData);
+  // The library releases the socket at 'end', and on Android a later write throws natively.
+  socket.on('end', () => onClose());
   socket.on('error', () => onClose());
   socket.on('close', () => onClose());
 

@@ -80,3 +80,10 @@ test('writes to a server with the pinned key, and reports its disconnection', as
     expect.any(Function),
   );
 });
+
+test('the end of the stream is a disconnection', async () => {
+  const { socket, pendingTip } = requestTip(async () => IOS_RSA, getExpectedFingerprint(rsaKey));
+  socket.on('wrote', () => socket.emit('end'));
+
+  await expect(pendingTip).rejects.toMatchObject({ code: 'SERVER_UNREACHABLE' });
+});

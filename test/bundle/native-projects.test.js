@@ -136,6 +136,10 @@ test('Android shows no preview in the app switcher', () => {
   assert.match(source, /setRecentsScreenshotEnabled\(false\)/);
 });
 
+test('iOS has no HTTP cache', () => {
+  assert.match(readProjectFile('ios/Holdfast/AppDelegate.swift'), /URLCache.*diskCapacity: 0/);
+});
+
 test('iOS refuses third-party keyboards', () => {
   assert.match(readProjectFile('ios/Holdfast/AppDelegate.swift'), /identifier != \.keyboard/);
 });

@@ -9,6 +9,7 @@ import { MIN_TARGET_SIZE } from '../../lib/metrics.js';
 import { useServices } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { createThemedStyles } from '../../providers/theme.js';
+import { EdgeFade } from '../common/edge-fade.js';
 import { Attribution } from './attribution.js';
 import { DirectoryStatus } from './directory-status.js';
 import { LocationNotice } from './location-notice.js';
@@ -17,7 +18,6 @@ import { MapControls } from './map-controls.js';
 import { MapPanel } from './map-panel.js';
 import { PlaceList } from './place-list.js';
 import { SearchField, SearchSuggestions } from './search-field.js';
-import { StatusBarFade } from './status-bar-fade.js';
 import { useDirectory } from './use-directory.js';
 import { useMapCamera } from './use-map-camera.js';
 import { useMapLayout } from './use-map-layout.js';
@@ -113,7 +113,7 @@ export function MapScreen() {
           onMerchantPress={openMerchant}
           onClusterPress={openCluster}
         />
-        <StatusBarFade height={layout.expandedTop + 12} />
+        <EdgeFade edge="top" height={layout.expandedTop + 12} />
         {!isExpanded && (
           <MapControls
             camera={camera}

@@ -25,7 +25,7 @@ import { GlassIconButton } from '../glass/glass-icon-button.js';
 import { getMerchantAppearance } from './merchant-appearance.js';
 import { useDirectory, useDistanceText } from './use-directory.js';
 
-// The sheet fits its content, so the details leave room for its header, its buttons and the screen's edges.
+// The sheet fits its content, so the details leave room for its header and its buttons.
 const RESERVED_HEIGHT = 200;
 
 export function MerchantSheet() {

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import { PAGE_MARGIN, TAB_BAR_HEIGHT } from '../../lib/metrics.js';
 import { createThemedStyles } from '../../providers/theme.js';
+import { EdgeFade } from '../common/edge-fade.js';
 import { Icon } from '../common/icon.js';
 import { PressTarget } from '../common/press-target.js';
 import { Text } from '../common/text.js';
 import { useTabInsets } from '../common/use-tab-insets.js';
 import { GlassView } from '../glass/glass-view.js';
-import { BottomFade } from './bottom-fade.js';
 
 const TABS_BY_ROUTE_NAME = {
   index: { label: 'Home', icon: Wallet },
@@ -26,7 +26,7 @@ export function TabBar({ state, navigation }) {
   const insets = useTabInsets();
   return (
     <View style={[styles.overlay, { paddingBottom: insets.tabBarOffset }]}>
-      <BottomFade height={insets.bottom} />
+      <EdgeFade edge="bottom" height={insets.bottom} />
       <GlassView role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS_BY_ROUTE_NAME[route.name];
