@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { LaunchScreen, StartupErrorScreen } from '../src/components/navigation/launch-screens.js';
+import { PrivacyCover } from '../src/components/security/privacy-cover.js';
 import { getStackOptions, NAVIGATION_THEMES } from '../src/lib/navigation.js';
 import { FONT_ASSETS } from '../src/lib/typography.js';
 import { useApplication } from '../src/providers/application.js';
@@ -48,6 +49,7 @@ export default function RootLayout() {
           <Stack.Screen name="(wallet)" />
         </Stack.Protected>
       </Stack>
+      <PrivacyCover />
     </ThemeProvider>
   );
 }

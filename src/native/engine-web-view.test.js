@@ -9,7 +9,12 @@ const VIEW_TAG = 7;
 const mockPostMessage = jest.fn();
 const mockEvaluateScript = jest.fn();
 
-jest.mock('expo', () => ({ requireNativeModule: () => ({ evaluateScript: mockEvaluateScript }) }));
+jest.mock('expo', () => ({
+  requireOptionalNativeModule: () =>
+    require('react-native').Platform.OS === 'android'
+      ? { evaluateScript: mockEvaluateScript }
+      : null,
+}));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle, useState } = require('react');
   const { View } = require('react-native');

@@ -1,5 +1,4 @@
-import { requireNativeModule } from 'expo';
-import { Platform } from 'react-native';
+import { requireOptionalNativeModule } from 'expo';
 
 import { deleteWebViewStorage } from './web-view-control.js';
 
@@ -14,7 +13,7 @@ export function startSessionCleanup(securityStore) {
 
 // When a stack unmounts on iOS, react-native-screens calls `dismiss` on each of its modals. UIKit
 // applies that to whatever the modal presents, such as the PIN prompt or a share sheet, so the
-// modal itself would stay above the lock screen.
+// modal itself would stay above the lock screen. modules/modal-control exists on iOS only.
 function dismissModals() {
-  if (Platform.OS === 'ios') requireNativeModule('ModalControl').dismissModals();
+  requireOptionalNativeModule('ModalControl')?.dismissModals();
 }

@@ -4,7 +4,11 @@ import { createStore } from 'zustand/vanilla';
 import { startSessionCleanup } from './session-cleanup.js';
 
 const mockModule = { dismissModals: jest.fn(), deleteStorage: jest.fn() };
-jest.mock('expo', () => ({ requireNativeModule: () => mockModule }));
+jest.mock('expo', () => ({
+  requireNativeModule: () => mockModule,
+  requireOptionalNativeModule: () =>
+    require('react-native').Platform.OS === 'ios' ? mockModule : null,
+}));
 
 const UNLOCKED = { phase: 'unlocked', hasWallet: true };
 const LOCKED = { phase: 'locked', hasWallet: true };

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 
 import { createTemporaryDirectory, runExpo } from './expo-command.js';
 
-const PROJECT_ENTRIES = ['package.json', 'app.config.js', 'assets', 'plugins', 'src'];
+const PROJECT_ENTRIES = ['package.json', 'app.config.js', 'assets', 'modules', 'plugins', 'src'];
 
 const FEATURES_BY_ANDROID_PERMISSION = {
   ACCESS_COARSE_LOCATION: 'Map',
