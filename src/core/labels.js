@@ -13,7 +13,8 @@ export const EMPTY_LABEL = Object.freeze({ note: '', tags: [], frozen: false });
 
 /**
  * What the user wrote about an item: `{ note, tags, frozen }`, in a Map by label key. The keys
- * are `tx:<txid>`, `payment:<payment hash>`, `coin:<txid>:<vout>` and `address:<address>`.
+ * are `tx:<txid>`, `payment:<payment hash>`, `coin:<txid>:<vout>`, and for a request's note
+ * `address:<address>` and `address:<address>:<amountSat>`.
  */
 export function createLabels({ database }) {
   const store = createStore(() => ({ labelsByKey: new Map() }));

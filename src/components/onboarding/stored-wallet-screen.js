@@ -28,7 +28,7 @@ const STATUS_BY_STEP = {
   pinMissing: {
     icon: KeyRound,
     color: 'onchain',
-    title: 'Confirm that it’s you',
+    title: 'Confirm it’s you',
     message: 'This wallet has no PIN yet. Enter its 12 words again, then set one.',
   },
   storageUnavailable: {
