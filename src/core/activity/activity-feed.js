@@ -1,4 +1,5 @@
 import { EMPTY_LABEL } from '../labels.js';
+import { getRequestNote } from '../receive/address-notes.js';
 
 /** Merges two lists that are each newest first. ISO dates order as strings. */
 export function mergeActivities(firstActivities, secondActivities) {
@@ -20,7 +21,7 @@ export function getActivityNote(activity, labelsByKey) {
   if (note) return note;
   if (activity.layer === 'lightning') return activity.description ?? '';
   if (activity.direction === 'out') return '';
-  return labelsByKey.get(`address:${activity.address}`)?.note ?? '';
+  return getRequestNote(activity, labelsByKey);
 }
 
 export function getActivityTags(activity, labelsByKey) {
