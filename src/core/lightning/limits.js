@@ -21,9 +21,9 @@ export const MAX_INVOICE_EXPIRY_SECONDS = 30 * 86_400;
 export const MAX_DESCRIPTION_BYTES = 639;
 
 /** Paid above the Normal fee, at most, so that a peer with a higher estimate does not force-close. */
-export const CLOSING_FEE_MARGIN_SAT = 300;
-// With a P2WPKH output for the wallet, and a 34-byte script for the peer.
-const CLOSING_TRANSACTION_VSIZE = 182;
+export const CLOSING_FEE_MARGIN_SAT = 1000;
+// With a P2WPKH output for the wallet, and the longest script that the peer may name: 42 bytes.
+const CLOSING_TRANSACTION_VSIZE = 189;
 
 const BASE_FEE_LIMIT_MSAT = 50_000;
 
