@@ -4,7 +4,7 @@ import { WalletError } from './errors.js';
 const MAX_AMOUNT_TEXT_LENGTH = 40;
 const BTC_FRACTION_DIGIT_COUNT = 8;
 const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
-const WHOLE_NUMBER_PATTERN = /^(\d+|\d{1,3}([\s.,'’])\d{3}(\2\d{3})*)$/;
+const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}([\s.,'’])\d{3}(\2\d{3})*)$/;
 
 /**
  * Reads a decimal with a point or a comma as an integer count of its smallest unit, with no

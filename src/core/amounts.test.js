@@ -44,6 +44,10 @@ test('a fraction is not mistaken for grouped sats', () => {
   assert.throws(() => parseSatAmount('12.5'), { code: 'AMOUNT_INVALID' });
 });
 
+test('a BTC amount is not mistaken for grouped sats', () => {
+  assert.throws(() => parseSatAmount('0.001'), { code: 'AMOUNT_INVALID' });
+});
+
 test('7 sats are written as BTC without an exponent', () => {
   assert.equal(formatBtcAmount(7), '0.00000007');
 });

@@ -13,12 +13,18 @@ const STATUS_COLORS = { confirmed: 'incoming', failed: 'destructive', replaced: 
 export function ActivityFacts({ activity }) {
   const { formatDateTime, formatSats, formatFeeRate, formatNumber } = useFormat();
   const { tip, feeEstimate } = useStore(useRuntime().chain.store);
+  const capacitySat = useStore(
+    useRuntime().lightning.store,
+    (state) => state.transfersByTxid[activity.txidOrHash]?.capacitySat,
+  );
   const { status, layer, direction, feeSat, feeRate, height, failureCode } = activity;
   const failureText = useErrorText(failureCode && { code: failureCode });
 
   const isOnchain = layer === 'onchain';
   const forecast = status === 'pending' && getConfirmationForecast(feeRate, feeEstimate);
   const hasConfirmations = isOnchain && status === 'confirmed' && tip !== null;
+  // A first transfer also sets aside the fees of a later force close.
+  const feeReserveSat = capacitySat ? activity.amountSat - capacitySat : 0;
   const feeText = [formatSats(feeSat), feeRate && formatFeeRate(feeRate)].filter(Boolean);
 
   return (
@@ -38,6 +44,10 @@ export function ActivityFacts({ activity }) {
           />
         )}
         <DetailRow label="Date" value={formatDateTime(activity.createdAt)} />
+        {feeReserveSat > 0 && <DetailRow label="Channel" value={formatSats(capacitySat)} />}
+        {feeReserveSat > 0 && (
+          <DetailRow label="Fee reserve" value={`${formatSats(feeReserveSat)} · still yours`} />
+        )}
         {direction === 'out' && status !== 'failed' && (
           <DetailRow label="Fee" value={feeText.join(' · ')} />
         )}

@@ -8,6 +8,7 @@ import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { Section } from '../common/section.js';
 import { ToggleRow } from '../common/toggle-row.js';
+import { CostSummary } from '../fees/cost-summary.js';
 import { FeePicker } from '../fees/fee-picker.js';
 import { useFeeChoice } from '../fees/use-fee-choice.js';
 import { useFeeQuotes, usePlan } from '../fees/use-plan.js';
@@ -24,6 +25,7 @@ const METHOD_MESSAGES = {
 /** The fee picker of a boost. It offers only the rates within `limits`. */
 export function BoostForm({ wallet, activityId, limits, confirmation }) {
   const { formatSats, formatCount } = useFormat();
+  const formatWithFiat = useFormatWithFiat();
   const feeChoice = useFeeChoice({ minimumSatVb: limits.minFeeRateSatVb, defaultTierId: 'fast' });
   // Consent covers one reduction. A rate that takes more from the recipient asks again.
   const [acceptedReductionSat, setAcceptedReductionSat] = useState(0);
@@ -46,8 +48,10 @@ export function BoostForm({ wallet, activityId, limits, confirmation }) {
     planResult.reload();
   }
 
+  const extraFeeText = shownPlan ? formatWithFiat(shownPlan.additionalFeeSat) : '—';
   const footer = (
     <>
+      <CostSummary rows={[{ label: 'Extra fee', value: extraFeeText }]} />
       <OfflineNotice />
       {evictedCount > 0 && (
         <Notice
@@ -90,7 +94,6 @@ export function BoostForm({ wallet, activityId, limits, confirmation }) {
 
 function BoostSummary({ limits, plan }) {
   const { formatSats, formatFeeRate, formatCount } = useFormat();
-  const formatWithFiat = useFormatWithFiat();
   const isChild = limits.method === 'cpfp';
   return (
     <Section hasDividers>
@@ -105,7 +108,6 @@ function BoostSummary({ limits, plan }) {
       {plan?.amountReductionSat > 0 && (
         <DetailRow label="Recipient gets" value={formatSats(plan.amountSat)} color="destructive" />
       )}
-      <DetailRow label="Extra fee" value={plan ? formatWithFiat(plan.additionalFeeSat) : '—'} />
     </Section>
   );
 }

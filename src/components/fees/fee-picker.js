@@ -1,8 +1,8 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_FEE_RATE_SAT_VB } from '../../core/onchain/fees.js';
-import { PAGE_MARGIN } from '../../lib/metrics.js';
 import { useErrorText, useFormat } from '../../providers/format.js';
 import { PressTarget } from '../common/press-target.js';
 import { Text } from '../common/text.js';
@@ -10,32 +10,31 @@ import { GlassField } from '../glass/glass-field.js';
 import { GlassView } from '../glass/glass-view.js';
 
 const TILE_GAP = 6;
-const MAX_EQUAL_TILE_WIDTH = 100;
 
 /** Slow, Normal, Fast and Custom for a `useFeeChoice`. `getFeeSat(rate)` adds each tier's cost. */
 export function FeePicker({ feeChoice, getFeeSat }) {
   const { formatFeeRate, formatSats } = useFormat();
   const { tiers, tierId, selectTier, customRate } = feeChoice;
+  const [rowWidth, setRowWidth] = useState(0);
+  const minWidth = Math.max(0, Math.floor((rowWidth - 3 * TILE_GAP) / 4));
 
-  function describeRate(feeRateSatVb) {
+  function describeCost(feeRateSatVb) {
     const feeSat = getFeeSat?.(feeRateSatVb) ?? null;
-    return [formatFeeRate(feeRateSatVb), ...(feeSat === null ? [] : [formatSats(feeSat)])];
+    return feeSat === null ? [] : [formatSats(feeSat)];
   }
 
   function describeTier({ duration, feeRateSatVb, isValid }) {
     if (feeRateSatVb === null) return [duration, '— sat/vB'];
     return isValid
-      ? [duration, ...describeRate(feeRateSatVb)]
+      ? [duration, formatFeeRate(feeRateSatVb), ...describeCost(feeRateSatVb)]
       : ['Too low', formatFeeRate(feeRateSatVb)];
   }
-
-  const customLines =
-    customRate.feeRateSatVb === null ? ['… sat/vB'] : describeRate(customRate.feeRateSatVb);
 
   const tiles = [
     ...tiers.map((tier) => (
       <FeeTile
         key={tier.id}
+        minWidth={minWidth}
         title={tier.title}
         lines={describeTier(tier)}
         isSelected={tier.id === tierId}
@@ -45,8 +44,9 @@ export function FeePicker({ feeChoice, getFeeSat }) {
     )),
     <FeeTile
       key="custom"
+      minWidth={minWidth}
       title="Custom"
-      lines={['You pick', ...customLines]}
+      lines={['You pick', '… sat/vB', ...describeCost(customRate.feeRateSatVb)]}
       isSelected={tierId === 'custom'}
       onPress={() => selectTier('custom')}
     />,
@@ -55,7 +55,12 @@ export function FeePicker({ feeChoice, getFeeSat }) {
   // The tiles wrap in pairs when large text or a large fee does not fit four in a row.
   return (
     <View style={styles.picker}>
-      <View role="radiogroup" aria-label="Network fee" style={styles.tiles}>
+      <View
+        role="radiogroup"
+        aria-label="Network fee"
+        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+        style={styles.tiles}
+      >
         <View style={styles.pair}>{tiles.slice(0, 2)}</View>
         <View style={styles.pair}>{tiles.slice(2)}</View>
       </View>
@@ -64,9 +69,7 @@ export function FeePicker({ feeChoice, getFeeSat }) {
   );
 }
 
-function FeeTile({ title, lines, isSelected, isDisabled = false, onPress }) {
-  const rowWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - 3 * TILE_GAP;
-  const minWidth = Math.min(MAX_EQUAL_TILE_WIDTH, Math.floor(rowWidth / 4));
+function FeeTile({ title, lines, minWidth, isSelected, isDisabled = false, onPress }) {
   const titleColor = isDisabled ? 'muted' : 'foreground';
   return (
     <PressTarget
@@ -147,7 +150,14 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   pair: { flexGrow: 1, flexDirection: 'row', maxWidth: '100%', gap: TILE_GAP },
   target: { flexGrow: 1, flexShrink: 1 },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 1, paddingVertical: 11, borderRadius: 20 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 1,
+    paddingHorizontal: 3,
+    paddingVertical: 11,
+    borderRadius: 20,
+  },
   title: { fontSize: 15 },
   line: { fontSize: 12, lineHeight: 17, letterSpacing: -0.2 },
 });

@@ -7,8 +7,9 @@ const MIDNIGHT_CHECK_INTERVAL_MS = 10_000;
 
 /** `{ isEnabled, limitSat, spentSat, remainingSat }`, kept current across payments and midnight. */
 export function useQuickPayUsage() {
-  const { quickPay } = useRuntime();
+  const { quickPay, chain } = useRuntime();
   useStore(quickPay.store);
+  useStore(chain.store, (state) => state.tip);
   useSettings((settings) => settings.quickPayDailyLimitSat);
   useNow(MIDNIGHT_CHECK_INTERVAL_MS);
   const isEnabled = useSettings((settings) => settings.quickPayEnabled);

@@ -20,7 +20,7 @@ const ERROR_ICONS = { NO_ROUTE: RouteOff, INVOICE_EXPIRED: ClockAlert, PEER_OFFL
 const LOST_ANSWER_MESSAGE =
   'The server didn’t answer. Holdfast keeps sending this same transaction, which can’t be paid twice. Don’t make a new payment.';
 const LATE_REFUSAL_MESSAGE =
-  'The retry failed, but the first attempt may have reached the network. Check your activity before you pay again.';
+  'Sending failed, but this transaction may still reach the network. Check your activity before you pay again.';
 
 /** Says what went wrong and whether money moved, with Retry where a retry is safe and can work. */
 export function AttemptFailure({ attempt, state: { status, error }, onClose, onChangeFee }) {

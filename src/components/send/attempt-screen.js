@@ -11,6 +11,7 @@ import { Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { StatusView } from '../common/status-view.js';
 import { Text } from '../common/text.js';
+import { useAnnouncement } from '../common/use-announcement.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { useQuickPayUsage } from '../quick-pay/use-quick-pay-usage.js';
 import { AttemptFailure } from './attempt-failure.js';
@@ -72,6 +73,7 @@ function AttemptPending({ attempt, state, onClose }) {
 }
 
 function Summary({ title, amountSat, caption }) {
+  useAnnouncement(title);
   return (
     <View style={styles.summary}>
       <Text variant="header" role="heading" isCentered>

@@ -7,8 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getLightningFeeLimitSat, MSAT_PER_SAT } from '../../core/payments/lightning-amounts.js';
-import { getEndpointName } from '../../core/payments/lnurl.js';
-import { abbreviateId, formatDuration } from '../../lib/format.js';
+import { formatDuration } from '../../lib/format.js';
 import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useNow } from '../../providers/use-now.js';
@@ -17,9 +16,11 @@ import { DetailRow } from '../common/detail-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Section } from '../common/section.js';
 import { Text } from '../common/text.js';
+import { CostSummary } from '../fees/cost-summary.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { useQuickPayUsage } from '../quick-pay/use-quick-pay-usage.js';
 import { OfflineNotice } from './offline-notice.js';
+import { abbreviateRecipient } from './request-description.js';
 import { RecipientCard, RepeatNotice, SourceNotice, useFormatWithFiat } from './review-parts.js';
 import { useSendFlow } from './send-flow-context.js';
 import { useSourceChoice } from './source-screen.js';
@@ -30,6 +31,8 @@ import { useLightningBlocker } from './use-payment-method.js';
 
 // The button of the previous step lies in the same place, and quick pay has no PIN behind it.
 const QUICK_PAY_ARMING_DELAY_MS = 600;
+// An invoice names no payee. Its end is what the user can compare with the payee's screen.
+const INVOICE_SUFFIX_LENGTH = 8;
 
 /** Review of a Lightning payment, to an invoice or to one fetched from a Lightning address. */
 export function LightningReview({ draft, amountSat }) {
@@ -56,27 +59,34 @@ export function LightningReview({ draft, amountSat }) {
     successMessage: lnurl.value?.successMessage,
   };
 
+  const footer = (
+    <>
+      <CostSummary
+        rows={[
+          { label: 'Fee', value: `Up to ${formatWithFiat(feeLimitSat)}` },
+          { label: 'Total', value: `Up to ${formatSats(amountSat + feeLimitSat)}` },
+        ]}
+      />
+      <ReviewActions {...{ payment, amountSat, blocker, lnurl }} source={draft.source} />
+    </>
+  );
+
   return (
-    <StepScreen
-      title="Review"
-      contentStyle={styles.content}
-      footer={<ReviewActions {...{ payment, amountSat, blocker, lnurl }} source={draft.source} />}
-    >
+    <StepScreen title="Review" contentStyle={styles.content} footer={footer}>
       <AmountDisplay label="Amount" amountSat={amountSat} />
       <SourceNotice source={draft.source} />
       <RepeatNotice draft={draft} />
       <RecipientCard note={note}>
-        <Text variant="row">
-          {request.invoice
-            ? `Lightning node ${abbreviateId(request.invoice.payeeNodeId)}`
-            : getEndpointName(request.lnurlEndpoint)}
-        </Text>
+        <Text variant="row">{abbreviateRecipient(request, 'lightning')}</Text>
+        {request.invoice && (
+          <Text variant="caption" color="muted">
+            {`Ends in ${request.invoice.encoded.slice(-INVOICE_SUFFIX_LENGTH)}`}
+          </Text>
+        )}
       </RecipientCard>
       <Section hasDividers>
         <DetailRow label="From" value={source.name} onPress={source.openChoice} />
         {request.invoice && <ExpiryRow expiresAtMs={request.invoice.expiresAtMs} />}
-        <DetailRow label="Fee" value={`Up to ${formatWithFiat(feeLimitSat)}`} />
-        <DetailRow label="Total" value={`Up to ${formatSats(amountSat + feeLimitSat)}`} />
       </Section>
     </StepScreen>
   );

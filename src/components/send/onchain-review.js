@@ -10,6 +10,7 @@ import { AmountDisplay } from '../common/amount-display.js';
 import { DetailRow } from '../common/detail-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Section } from '../common/section.js';
+import { CostSummary } from '../fees/cost-summary.js';
 import { FeePicker } from '../fees/fee-picker.js';
 import { useFeeQuotes, usePlan } from '../fees/use-plan.js';
 import { GlassButton } from '../glass/glass-button.js';
@@ -60,6 +61,12 @@ export function OnchainReview({ draft, amountSat, fallbackReason }) {
 
   const footer = (
     <>
+      <CostSummary
+        rows={[
+          { label: 'Fee', value: shownPlan ? formatWithFiat(shownPlan.feeSat) : '—' },
+          { label: 'Total', value: shownPlan ? formatSats(shownPlan.totalSat) : '—' },
+        ]}
+      />
       <OfflineNotice />
       <ErrorNotice error={error ?? confirmation.error} />
       {isAwaitingCoins(draft) ? (
@@ -80,6 +87,9 @@ export function OnchainReview({ draft, amountSat, fallbackReason }) {
       <AmountDisplay label="Amount" amountSat={shownPlan?.amountSat ?? amountSat} />
       <SourceNotice source={draft.source} />
       <RepeatNotice draft={draft} />
+      <RecipientCard note={note}>
+        <AddressText address={shownPlan?.recipientAddress ?? request.address} />
+      </RecipientCard>
       {!!fallbackReason && (
         <Notice
           accessible
@@ -89,17 +99,12 @@ export function OnchainReview({ draft, amountSat, fallbackReason }) {
           message={FALLBACK_MESSAGES[fallbackReason]}
         />
       )}
-      <RecipientCard note={note}>
-        <AddressText address={shownPlan?.recipientAddress ?? request.address} />
-      </RecipientCard>
       <FeePicker feeChoice={feeChoice} getFeeSat={getFeeSat} />
       <Section hasDividers>
         {source.openChoice && (
           <DetailRow label="From" value={source.name} onPress={source.openChoice} />
         )}
         <DetailRow label="Coins" value={describeCoins()} onPress={openCoins} />
-        <DetailRow label="Fee" value={shownPlan ? formatWithFiat(shownPlan.feeSat) : '—'} />
-        <DetailRow label="Total" value={shownPlan ? formatSats(shownPlan.totalSat) : '—'} />
       </Section>
     </StepScreen>
   );

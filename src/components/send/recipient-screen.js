@@ -10,6 +10,7 @@ import { useAction } from '../../providers/use-action.js';
 import { Chip } from '../common/chip.js';
 import { Heading } from '../common/heading.js';
 import { ErrorNotice } from '../common/notice.js';
+import { useAnnouncement } from '../common/use-announcement.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { GlassField } from '../glass/glass-field.js';
 import { OfflineNotice } from './offline-notice.js';
@@ -98,6 +99,7 @@ export function RecipientScreen() {
 
 function RequestTypeChip({ request }) {
   const { layer, title } = describeRequestType(request);
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.type}>
       <Chip label={title} icon={LAYER_ICONS[layer]} iconColor={layer} />

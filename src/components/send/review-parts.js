@@ -2,10 +2,9 @@ import Link from 'lucide-react-native/icons/link';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { findEarlierPayment, getDraftAmountSat } from '../../core/payments/payment-method.js';
-import { useOnchainWallet } from '../../providers/application.js';
+import { useRuntime } from '../../providers/application.js';
 import { useFiat } from '../../providers/fiat.js';
 import { useFormat } from '../../providers/format.js';
 import { Notice } from '../common/notice.js';
@@ -25,13 +24,10 @@ export function SourceNotice({ source }) {
 /** An address can be paid any number of times, so a request that is opened twice gets a warning. */
 export function RepeatNotice({ draft }) {
   const { formatDateTime } = useFormat();
-  const payment = {
+  const earlierPayment = findEarlierPayment(useRuntime().onchainWallets.listWallets(), {
     address: draft.request.address,
     amountSat: getDraftAmountSat(draft, 'onchain'),
-  };
-  const earlierPayment = useStore(useOnchainWallet(draft.walletId).store, ({ activities }) =>
-    findEarlierPayment(activities, payment),
-  );
+  });
   if (!earlierPayment) return null;
   return (
     <Notice

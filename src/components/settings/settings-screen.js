@@ -100,8 +100,7 @@ function BackupRow() {
   const isBackedUp = useStore(useApplication().registry.store, ({ wallets }) =>
     wallets.some((wallet) => wallet.id === HOT_WALLET_ID && wallet.backedUp),
   );
-  const isFileOutOfDate = useStore(useRuntime().backup.store, (state) => state.isOutOfDate);
-  const status = getBackupStatus({ isBackedUp, isFileOutOfDate });
+  const status = getBackupStatus(isBackedUp, useStore(useRuntime().backup.store));
   return (
     <SettingRow
       page="backup"
@@ -113,8 +112,9 @@ function BackupRow() {
   );
 }
 
-function getBackupStatus({ isBackedUp, isFileOutOfDate }) {
+function getBackupStatus(isBackedUp, { isOutOfDate, lastExportedAtMs }) {
   if (!isBackedUp) return { label: 'Not done', color: 'destructive' };
-  if (isFileOutOfDate) return { label: 'File out of date', color: 'foreground' };
-  return { label: 'Done', color: 'incoming' };
+  if (!isOutOfDate) return { label: 'Done', color: 'incoming' };
+  const label = lastExportedAtMs === null ? 'No file yet' : 'File out of date';
+  return { label, color: 'foreground' };
 }

@@ -22,13 +22,10 @@ const FILTER_PREDICATES = {
 export function createActivitySearch(activities, labelsByKey) {
   const entries = activities.map((activity) => {
     const tags = getActivityTags(activity, labelsByKey);
-    const words = `${getActivityNote(activity, labelsByKey)} ${tags.join(' ')}`;
-    return {
-      activity,
-      tags,
-      text: `${normalizeSearchText(words)} ${activity.amountSat}`,
-      ids: `${activity.txidOrHash} ${activity.address?.toLowerCase() ?? ''}`,
-    };
+    const note = getActivityNote(activity, labelsByKey);
+    // Normalizing is most of the cost, and most activities have nothing written on them.
+    const words = note || tags.length > 0 ? normalizeSearchText(`${note} ${tags.join(' ')}`) : '';
+    return { activity, tags, text: `${words} ${activity.amountSat}` };
   });
 
   return function searchActivities({ query = '', filter = 'all', tag = null }) {
@@ -52,7 +49,10 @@ function splitQuery(query) {
   return text.split(/\s+/).filter(Boolean);
 }
 
-function containsTerm(entry, term) {
-  if (entry.text.includes(term)) return true;
-  return term.length >= MIN_ID_TERM_LENGTH && entry.ids.includes(term);
+function containsTerm({ text, activity }, term) {
+  if (text.includes(term)) return true;
+  if (term.length < MIN_ID_TERM_LENGTH) return false;
+  return (
+    activity.txidOrHash.includes(term) || (activity.address ?? '').toLowerCase().includes(term)
+  );
 }

@@ -4,7 +4,7 @@ import { hasErrorCode } from '../errors.js';
 
 /**
  * The broadcast of one signed transaction. `status` is 'sending', then 'succeeded', 'failed'
- * (refused: no money has moved) or 'unconfirmed' (the server's answer was lost). Every retry sends
+ * (refused: no money has moved) or 'unconfirmed' (it may reach the network yet). Every retry sends
  * the same bytes, so the recipient cannot be paid twice.
  */
 export function createOnchainAttempt({ labels }, { wallet, signed, note }) {
@@ -18,6 +18,11 @@ export function createOnchainAttempt({ labels }, { wallet, signed, note }) {
     return status === 'unconfirmed' || (status === 'failed' && !hasErrorCode(error, 'PLAN_STALE'));
   }
 
+  function findLiveActivity() {
+    const activity = wallet.store.getState().activities.find(({ id }) => id === activityId);
+    return ['pending', 'confirmed'].includes(activity?.status) ? activity : null;
+  }
+
   /** Broadcasts, or retries after a failure. Any other call does nothing. Never rejects. */
   async function send() {
     if (store.getState().status !== 'idle' && !canRetry()) return;
@@ -29,17 +34,17 @@ export function createOnchainAttempt({ labels }, { wallet, signed, note }) {
       store.setState({ status: 'succeeded' });
     } catch (error) {
       // Once a server may have the transaction, a later refusal does not prove that it is gone.
-      wasUnconfirmed ||= hasErrorCode(error, 'BROADCAST_UNCONFIRMED');
+      wasUnconfirmed ||=
+        hasErrorCode(error, 'BROADCAST_UNCONFIRMED') || findLiveActivity() !== null;
       store.setState({ status: wasUnconfirmed ? 'unconfirmed' : 'failed', error });
       if (wasUnconfirmed) unsubscribe = wallet.store.subscribe(updateOutcome);
     }
   }
 
   /** The wallet resends an unconfirmed broadcast by itself on every sync. */
-  function updateOutcome({ activities }) {
-    const activity = activities.find(({ id }) => id === activityId);
-    const isAccepted = ['pending', 'confirmed'].includes(activity?.status);
-    if (!isAccepted || activity.isBroadcastPending) return;
+  function updateOutcome() {
+    const activity = findLiveActivity();
+    if (activity === null || activity.isBroadcastPending) return;
     stop();
     store.setState({ status: 'succeeded', error: null });
   }

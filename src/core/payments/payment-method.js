@@ -2,7 +2,7 @@ import { HOT_WALLET_ID } from '../constants.js';
 import { MSAT_PER_SAT, roundUpToSat } from './lightning-amounts.js';
 
 /** The amount that `request` fixes on `layer`, in msat, or null when the payer chooses it. */
-export function getRequestedAmountMsat(request, layer) {
+function getRequestedAmountMsat(request, layer) {
   const invoiceAmountMsat = request.invoice?.amountMsat ?? null;
   const uriAmountMsat = request.amountSat === null ? null : request.amountSat * MSAT_PER_SAT;
   // A shop can ask for a different amount on each layer, so each layer prefers its own.
@@ -60,12 +60,14 @@ export function getFirstStep({ request }, nowMs) {
   return getRequestedAmountMsat(request, 'lightning') === null ? 'amount' : 'review';
 }
 
-/** The newest live payment of `amountSat` to `address` among on-chain `activities`, or null. */
-export function findEarlierPayment(activities, { address, amountSat }) {
+/** A live payment of `amountSat` to `address` from any of the on-chain `wallets`, or null. */
+export function findEarlierPayment(wallets, { address, amountSat }) {
+  if (address === null) return null;
   const isSamePayment = (activity) =>
     activity.direction === 'out' &&
     activity.address === address &&
     activity.amountSat === amountSat &&
     ['pending', 'confirmed'].includes(activity.status);
-  return address === null ? null : (activities.find(isSamePayment) ?? null);
+  const payments = wallets.map(({ store }) => store.getState().activities.find(isSamePayment));
+  return payments.find(Boolean) ?? null;
 }

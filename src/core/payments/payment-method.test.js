@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createStore } from 'zustand/vanilla';
+
 import { getLightningFeeLimitSat, getMaxLightningAmountSat } from './lightning-amounts.js';
 import {
   choosePaymentMethod,
+  findEarlierPayment,
   getDraftAmountSat,
   getFirstStep,
   getLightningBlocker,
@@ -85,4 +88,15 @@ test('the Lightning maximum leaves room for its fee limit', () => {
     const amountSat = getMaxLightningAmountSat(canSendSat);
     assert.ok(amountSat > 0 && amountSat + getLightningFeeLimitSat(amountSat) <= canSendSat);
   }
+});
+
+const PAYMENT = { direction: 'out', address: 'bc1q', amountSat: 700, status: 'pending' };
+const createWallet = (...activities) => ({ store: createStore(() => ({ activities })) });
+
+test('finds an earlier payment that another wallet made', () => {
+  assert.equal(findEarlierPayment([createWallet(), createWallet(PAYMENT)], PAYMENT), PAYMENT);
+});
+
+test('a failed payment is no earlier payment', () => {
+  assert.equal(findEarlierPayment([createWallet({ ...PAYMENT, status: 'failed' })], PAYMENT), null);
 });

@@ -94,14 +94,22 @@ function splitRequest(requestText) {
   const [path, ...queryParts] = requestText.split('?');
   const query = queryParts.join('?');
   if (/^https?:\/\//i.test(path)) return { identifier: findLinkedRequest(query), query: '' };
-  return { identifier: compactIdentifier(decodeComponent(path)).replace(/\/$/, ''), query };
+  return { identifier: cleanIdentifier(decodeComponent(path)).replace(/\/$/, ''), query };
 }
 
 /** A web address is a request only when it carries one in `lightning` (LUD-01). */
 function findLinkedRequest(query) {
   const pair = parseQuery(query).find(([key, value]) => key === 'lightning' && value !== '');
   if (!pair) throw createUnsupportedError('webAddress');
-  return compactIdentifier(unwrapRequestText(pair[1]));
+  return cleanIdentifier(unwrapRequestText(pair[1]));
+}
+
+/**
+ * White space is dropped only where a checksum shows whether the parts belong together.
+ * A Lightning address has none: `pay tea@pay.example` must not become `paytea@pay.example`.
+ */
+function cleanIdentifier(text) {
+  return text.includes('@') ? text.trim() : compactIdentifier(text);
 }
 
 function parseIdentifier(identifier, network) {
@@ -129,7 +137,7 @@ function parseLightningPart(destination, [lightningRequest], network) {
     return { ...destination, error: null };
   }
   try {
-    const identifier = compactIdentifier(unwrapRequestText(lightningRequest));
+    const identifier = cleanIdentifier(unwrapRequestText(lightningRequest));
     return { ...NO_DESTINATION, ...parseLightningIdentifier(identifier, network), error: null };
   } catch (error) {
     return { ...NO_DESTINATION, error };

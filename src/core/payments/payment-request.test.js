@@ -76,6 +76,7 @@ const VARIANTS_BY_CLEAN_TEXT = {
   },
   [URI]: {
     'an upper-case URI': URI.toUpperCase(),
+    'a URI wrapped by an email': URI.match(/.{1,30}/g).join('\r\n'),
     'HTML ampersands': URI.replace('&', '&amp;'),
     'a percent-encoded URI': encodeURIComponent(URI),
     'a URI without its scheme': URI.replace('bitcoin:', ''),
@@ -85,6 +86,7 @@ const VARIANTS_BY_CLEAN_TEXT = {
   'tea@pay.example': {
     'a capitalised Lightning address': 'Tea@Pay.Example',
     'a bolt emoji': '⚡️ tea@pay.example',
+    'a Lightning address on its own line': '\r\ntea@pay.example\r\n',
     'an encoded at sign': 'lightning:tea%40pay.example',
     'a bech32 LNURL behind a scheme': `lightning:${LNURL.toUpperCase()}`,
     'the lnurl scheme': `lnurl:${LNURL}`,
@@ -145,6 +147,9 @@ for (const [name, text, code] of [
   ['a scheme alone', 'bitcoin:', 'REQUEST_EMPTY'],
   ['oversized text', ADDRESS.padEnd(MAX_REQUEST_LENGTH + 1), 'REQUEST_TOO_LARGE'],
   ['a sentence', `Please pay ${ADDRESS} today`, 'REQUEST_UNRECOGNIZED'],
+  ['a word before a Lightning address', 'pay tea@pay.example', 'REQUEST_UNRECOGNIZED'],
+  ['a line after a Lightning address', 'tea@pay.example\nthanks', 'REQUEST_UNRECOGNIZED'],
+  ['a line after an LNURL', 'lnurlp://pay.example/tea\nthanks', 'LNURL_INVALID'],
   ['an encoded scheme with a broken escape', 'bitcoin%3a%ff', 'REQUEST_UNRECOGNIZED'],
   ['a mistyped address', `${ADDRESS.slice(0, -2)}qq`, 'REQUEST_ADDRESS_INVALID'],
   ['a damaged address beside an invoice', URI.replace('bc1q', 'bc1'), 'REQUEST_ADDRESS_INVALID'],

@@ -125,7 +125,7 @@ describe('an on-chain attempt', () => {
     const signer = createSeedSigner({ vault: application.security.vault, network: 'regtest' });
     const signed = await wallet.signPlan(plan, signer);
     const attempt = runtime.payments.createOnchainAttempt({ wallet, signed, note: 'Rent' });
-    return { runtime, attempt, signed, faults: sandbox.chainClient.faults };
+    return { sandbox, runtime, attempt, signed, faults: sandbox.chainClient.faults };
   }
 
   test('saves the note of the request', async (context) => {
@@ -154,6 +154,20 @@ describe('an on-chain attempt', () => {
     await attempt.send();
     await runtime.refresh();
     assert.equal((await waitForOutcome(attempt)).status, 'succeeded');
+  });
+
+  test('never reports a failure while the wallet will resend the transaction', async (context) => {
+    const { sandbox, attempt, faults } = await setUp(context);
+    const { database } = sandbox.services;
+    const { commit } = database;
+    faults.rejectNextBroadcast = 'mempool full';
+    // The disk fills after the refusal, so the stored transaction cannot be removed.
+    context.mock.method(database, 'commit', async (changes) => {
+      if (!faults.rejectNextBroadcast) throw new WalletError('STORAGE_FAILED', 'disk is full');
+      await commit(changes);
+    });
+    await attempt.send();
+    assert.equal(attempt.store.getState().status, 'unconfirmed');
   });
 
   test('never reports a failure after the server may have had the transaction', async (context) => {

@@ -6,14 +6,17 @@ import { decodeRecord, encodeRecord } from '../storage/records.js';
 
 const STORAGE_KEY = 'quick-pay';
 const FORMAT_VERSION = 1;
-const EMPTY_LEDGER = { date: '', spentSat: 0, reservations: [] };
+const EMPTY_LEDGER = { date: '', resetHeight: 0, spentSat: 0, reservations: [] };
+// Twice the target of ten minutes, so that a slow day does not delay the reset.
+const SLOW_BLOCK_INTERVAL_MS = 20 * 60_000;
+const MIN_BLOCKS_PER_DAY = (24 * 60 * 60_000) / SLOW_BLOCK_INTERVAL_MS;
 
 /**
  * The daily allowance for Lightning payments without the PIN. The store is the ledger
- * `{ date, spentSat, reservations }`. `spentSat` includes the reservations: payments whose outcome
- * is not known yet, and whose amount returns to the allowance if they fail.
+ * `{ date, resetHeight, spentSat, reservations }`. `spentSat` includes the reservations: payments
+ * whose outcome is not known yet, and whose amount returns to the allowance if they fail.
  */
-export function createQuickPay({ services: { database, clock }, settings, lightning }) {
+export function createQuickPay({ services: { database, clock }, settings, chain, lightning }) {
   const store = createStore(() => EMPTY_LEDGER);
   const enqueueWrite = createSerialQueue();
   // Until the node has stored an attempt, its activity is missing or shows an earlier failure.
@@ -32,10 +35,25 @@ export function createQuickPay({ services: { database, clock }, settings, lightn
     await enqueueWrite(() => {});
   }
 
-  /** Only a later date starts a new ledger, so setting the clock back resets nothing. */
+  /**
+   * Whoever holds the phone can set its clock, but not the block height. A new ledger therefore
+   * needs both a later date and a chain that has reached the stored ledger's `resetHeight`.
+   */
   function getCurrentLedger() {
+    const ledger = store.getState();
+    const { tip } = chain.store.getState();
     const date = formatLocalDate(clock.now());
-    return date > store.getState().date ? { ...EMPTY_LEDGER, date } : store.getState();
+    if (date <= ledger.date || tip === null || tip.height < ledger.resetHeight) return ledger;
+    // The second bound holds when the clock is set to a minute before each midnight.
+    const resetHeight = Math.max(getMidnightHeight(tip), ledger.resetHeight + MIN_BLOCKS_PER_DAY);
+    return { ...EMPTY_LEDGER, date, resetHeight };
+  }
+
+  /** The height that even a slow chain has reached by the next local midnight. */
+  function getMidnightHeight(tip) {
+    const nowMs = clock.now();
+    const midnightMs = new Date(nowMs).setHours(24, 0, 0, 0);
+    return tip.height + Math.floor((midnightMs - nowMs) / SLOW_BLOCK_INTERVAL_MS);
   }
 
   function getUsage() {
@@ -60,11 +78,11 @@ export function createQuickPay({ services: { database, clock }, settings, lightn
       if (!canPay({ amountSat })) {
         throw new WalletError('PIN_REQUIRED', `amountSat ${amountSat} exceeds the allowance`);
       }
-      const { date, spentSat, reservations } = getCurrentLedger();
+      const ledger = getCurrentLedger();
       return saveLedger({
-        date,
-        spentSat: spentSat + amountSat,
-        reservations: [...reservations, { paymentHash, amountSat }],
+        ...ledger,
+        spentSat: ledger.spentSat + amountSat,
+        reservations: [...ledger.reservations, { paymentHash, amountSat }],
       });
     });
   }
@@ -90,13 +108,18 @@ export function createQuickPay({ services: { database, clock }, settings, lightn
   }
 
   async function writeSettledLedger() {
-    const { date, spentSat, reservations } = store.getState();
+    const ledger = store.getState();
+    const { spentSat, reservations } = ledger;
     const filterByStatus = (status) =>
       reservations.filter((reservation) => getReservationStatus(reservation) === status);
     const pendingReservations = filterByStatus('pending');
     if (unsubscribe === null || pendingReservations.length === reservations.length) return;
     const releasedSat = filterByStatus('failed').reduce((sum, item) => sum + item.amountSat, 0);
-    await saveLedger({ date, spentSat: spentSat - releasedSat, reservations: pendingReservations });
+    await saveLedger({
+      ...ledger,
+      spentSat: spentSat - releasedSat,
+      reservations: pendingReservations,
+    });
   }
 
   function settleReservations() {
@@ -113,11 +136,19 @@ export function createQuickPay({ services: { database, clock }, settings, lightn
     );
   }
 
+  /** A clock or a server that once ran ahead would otherwise block the reset until it is met. */
+  function redateLedger() {
+    const { tip } = chain.store.getState();
+    return saveLedger({
+      ...getCurrentLedger(),
+      date: formatLocalDate(clock.now()),
+      ...(tip && { resetHeight: getMidnightHeight(tip) }),
+    });
+  }
+
   async function updateSettings(changes, { isPinVerified }) {
     if (isPinVerified) {
-      // A clock that once ran ahead would otherwise block the midnight reset until that date.
-      const date = formatLocalDate(clock.now());
-      await enqueueWrite(() => saveLedger({ ...getCurrentLedger(), date }));
+      await enqueueWrite(redateLedger);
     } else if (isPinRequiredToChange(changes)) {
       throw new WalletError('PIN_REQUIRED', 'changes widen the quick pay allowance');
     }

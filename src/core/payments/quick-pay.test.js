@@ -21,9 +21,18 @@ async function setUp({ quickPayEnabled = true } = {}) {
   await settings.update({ quickPayEnabled });
   const store = createStore(() => ({ status: 'ready' }));
   const lightning = { store, getActivity: (paymentHash) => store.getState()[paymentHash] ?? null };
+  const chain = { store: createStore(() => ({ tip: { height: 1000 } })) };
+  const mineBlocks = (count) =>
+    chain.store.setState(({ tip }) => ({ tip: { height: tip.height + count } }));
+
+  /** Lets real time pass: the clock moves, and a block is found every ten minutes. */
+  function advanceTo(timeMs) {
+    mineBlocks(Math.floor((timeMs - clock.timeMs) / 600_000));
+    clock.timeMs = timeMs;
+  }
 
   async function startQuickPay() {
-    const instance = createQuickPay({ services: { database, clock }, settings, lightning });
+    const instance = createQuickPay({ services: { database, clock }, settings, chain, lightning });
     await instance.start();
     return instance;
   }
@@ -39,7 +48,17 @@ async function setUp({ quickPayEnabled = true } = {}) {
     quickPay.payWithinAllowance({ paymentHash, amountSat }, () =>
       updateNode({ [paymentHash]: { status } }),
     );
-  return { quickPay, clock, database, settings, startQuickPay, updateNode, pay };
+  return {
+    quickPay,
+    clock,
+    chain,
+    database,
+    startQuickPay,
+    updateNode,
+    pay,
+    advanceTo,
+    mineBlocks,
+  };
 }
 
 test('does not apply until it is turned on', async () => {
@@ -123,12 +142,55 @@ test('after a restart, a reservation is released only once the node is ready', a
 });
 
 test('resets at local midnight', async () => {
+  const { quickPay, pay, advanceTo } = await setUp();
+  await pay('a', 5000);
+  advanceTo(getLocalTimeMs(11, 23, 59));
+  assert.equal(quickPay.getUsage().remainingSat, 0);
+  advanceTo(getLocalTimeMs(12, 0));
+  assert.equal(quickPay.getUsage().remainingSat, 5000);
+});
+
+test('resets at every midnight, also after a first payment a minute before it', async () => {
+  const { pay, advanceTo } = await setUp();
+  for (let day = 11; day < 21; day += 2) {
+    advanceTo(getLocalTimeMs(day, 23, 59));
+    await assert.doesNotReject(pay(`late-${day}`, 5000));
+    advanceTo(getLocalTimeMs(day + 1, 0));
+    await assert.doesNotReject(pay(`early-${day}`, 5000));
+  }
+});
+
+test('resets at midnight when blocks come at half the usual rate', async () => {
+  const { quickPay, pay, clock, mineBlocks } = await setUp();
+  await pay('a', 5000);
+  clock.timeMs = getLocalTimeMs(12, 0);
+  mineBlocks(36);
+  assert.equal(quickPay.getUsage().remainingSat, 5000);
+});
+
+test('setting the date forward resets nothing', async () => {
   const { quickPay, pay, clock } = await setUp();
   await pay('a', 5000);
-  clock.timeMs = getLocalTimeMs(11, 23, 59);
+  clock.timeMs = getLocalTimeMs(20, 12);
   assert.equal(quickPay.getUsage().remainingSat, 0);
-  clock.timeMs = getLocalTimeMs(12, 0);
-  assert.equal(quickPay.getUsage().remainingSat, 5000);
+});
+
+test('setting the clock to just before each midnight gives no third allowance', async () => {
+  const { quickPay, pay, clock } = await setUp();
+  for (const day of [11, 12]) {
+    clock.timeMs = getLocalTimeMs(day, 23, 59);
+    await pay(`day-${day}`, 5000);
+  }
+  clock.timeMs = getLocalTimeMs(13, 23, 59);
+  assert.equal(quickPay.getUsage().remainingSat, 0);
+});
+
+test('does not reset while the block height is unknown', async () => {
+  const { quickPay, pay, chain, advanceTo } = await setUp();
+  await pay('a', 5000);
+  advanceTo(getLocalTimeMs(12, 12));
+  chain.store.setState({ tip: null });
+  assert.equal(quickPay.getUsage().remainingSat, 0);
 });
 
 test('setting the clock back, paying, and setting it forward again resets nothing', async () => {
@@ -141,9 +203,9 @@ test('setting the clock back, paying, and setting it forward again resets nothin
 });
 
 test('yesterday’s failure does not add to today’s allowance', async () => {
-  const { quickPay, pay, clock, updateNode } = await setUp();
+  const { quickPay, pay, advanceTo, updateNode } = await setUp();
   await pay('a', 4000, 'pending');
-  clock.timeMs = getLocalTimeMs(12, 9);
+  advanceTo(getLocalTimeMs(12, 9));
   await pay('b', 5000);
   await updateNode({ a: { status: 'failed' } });
   assert.equal(quickPay.getUsage().remainingSat, 0);
@@ -165,11 +227,11 @@ test('lowers the limit without the PIN', async () => {
 });
 
 test('a change with the PIN repairs a ledger that is dated in the future', async () => {
-  const { quickPay, pay, clock } = await setUp();
+  const { quickPay, pay, clock, advanceTo } = await setUp();
   clock.timeMs = getLocalTimeMs(30, 12);
   await pay('a', 5000);
   clock.timeMs = getLocalTimeMs(11, 12);
   await quickPay.updateSettings({ quickPayEnabled: true }, { isPinVerified: true });
-  clock.timeMs = getLocalTimeMs(12, 12);
+  advanceTo(getLocalTimeMs(12, 12));
   assert.equal(quickPay.getUsage().remainingSat, 5000);
 });

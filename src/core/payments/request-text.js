@@ -14,7 +14,7 @@ const PERCENT_ENCODED_SCHEME = /^[a-z]+%3a/i;
  * What remains starts with the address, invoice or URL, or with the `?` of a query.
  */
 export function unwrapRequestText(text) {
-  let remainder = trimPunctuation(removeInvisibleCharacters(text).replace(/[\r\n\t]/g, ''));
+  let remainder = trimPunctuation(joinQueryLines(removeInvisibleCharacters(text)));
   let previousLength;
   do {
     previousLength = remainder.length;
@@ -22,6 +22,11 @@ export function unwrapRequestText(text) {
     remainder = remainder.replace(WRAPPING_SCHEME, '');
   } while (remainder.length < previousLength);
   return remainder;
+}
+
+/** An email wraps a long URI anywhere. What precedes the query is joined later, by its kind. */
+function joinQueryLines(text) {
+  return text.replace(/(\?|%3f)[\s\S]*/i, (query) => query.replace(/[\r\n\t]/g, ''));
 }
 
 /** The end of a query stays as it is, because a message can end in punctuation. */

@@ -91,7 +91,7 @@ export const paymentsErrorText = {
     title: 'Invalid address',
     message: isMixedCase
       ? 'It mixes capital and small letters, which this kind of address never does. Copy it again.'
-      : 'A character is wrong or missing. Copy it again, from start to end.',
+      : 'A character is wrong or missing, or other text came with it. Copy the whole address alone.',
   }),
   REQUEST_AMOUNT_INVALID: ({ causeCode }) => ({
     title: 'The requested amount is invalid',
