@@ -8,6 +8,7 @@ import { isRoutingLoading } from '../core/lightning/node/protocol.js';
 import { listLiveChannels } from './channel-details.js';
 import { createRecipientFields, createRouteParameters, readInvoice } from './invoice-reader.js';
 import { readNumberOption, readOption } from './ldk-values.js';
+import { findSplitRoute } from './route-splitting.js';
 
 const MAX_RETRY_COUNT = 15;
 const PREIMAGE_BYTES = 32;
@@ -39,13 +40,7 @@ export function createSending({
     checkCapacity(channels, amountMsat);
 
     const limits = { amountMsat, maxFeeMsat: maxFeeMsat ?? getMaxFeeMsat(amountMsat) };
-    const result = manager.send_payment(
-      hexToBytes(paymentHash),
-      createRecipientFields(invoice),
-      hexToBytes(paymentHash),
-      createRouteParameters(invoice, limits),
-      ldk.Retry.constructor_attempts(MAX_RETRY_COUNT),
-    );
+    const result = sendPayment(invoice, limits);
     if (!result.is_ok()) throw explainRefusal({ failure: result.err, invoice, limits, channels });
 
     const payment = {
@@ -64,6 +59,18 @@ export function createSending({
     attempts.set(paymentHash, { payment, expiresAtMs, failureCode: null, preimage: null });
     savePayment('paymentPending', payment);
     return payment;
+  }
+
+  function sendPayment(invoice, limits) {
+    const hashBytes = invoice.payment_hash();
+    const fields = createRecipientFields(invoice);
+    const parameters = createRouteParameters(invoice, limits);
+    const retry = ldk.Retry.constructor_attempts(MAX_RETRY_COUNT);
+    const result = manager.send_payment(hashBytes, fields, hashBytes, parameters, retry);
+    if (result.err !== ldk.RetryableSendFailure.LDKRetryableSendFailure_RouteNotFound)
+      return result;
+    const route = findSplitRoute({ manager, router: routing.router, nodeId, invoice, ...limits });
+    return route ? manager.send_payment_with_route(route, hashBytes, fields, hashBytes) : result;
   }
 
   function checkRequest({ paymentHash, payeeNodeId, amountMsat, expiresAtMs }) {

@@ -132,6 +132,29 @@ test('a payment above any one channel is split over two', async (t) => {
   assert.ok(wallet.node.listChannels().every(({ localSat }) => localSat < 100_000));
 });
 
+/** Two channels to the peer, and a recipient behind it whose hint charges 0.1%. */
+async function createSplitRequest(t) {
+  const { wallet, recipient, openChannel } = await createRoutedNetwork(t);
+  await openChannel({ amountSat: 100_000 });
+  const routeHints = recipient.listRouteHints().map((hint) => ({ ...hint, feeMillionths: 1001 }));
+  return { wallet, request: recipient.createInvoice({ amountMsat: 150_000_000, routeHints }) };
+}
+
+test('the parts of a payment can share a hop with a proportional fee', async (t) => {
+  const { wallet, request } = await createSplitRequest(t);
+
+  const payment = await wallet.pay(request);
+
+  assert.equal(payment.status, 'succeeded');
+});
+
+test('the fee limit covers the sum of the parts', async (t) => {
+  const { wallet, request } = await createSplitRequest(t);
+
+  // Either part alone costs less than this limit, and both cost about 164,000 msat.
+  await assert.rejects(wallet.node.pay({ ...request, maxFeeMsat: 160_000 }), { code: 'NO_ROUTE' });
+});
+
 test('each refusal has the code of its cause, and stores nothing', async (t) => {
   const { wallet, peer, clock } = await createFundedNetwork(t);
   const expectRefusal = (request, code) => assert.rejects(wallet.node.pay(request), { code });
