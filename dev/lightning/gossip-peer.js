@@ -5,6 +5,7 @@ import { bytesToHex, concatBytes, randomBytes } from '@noble/hashes/utils.js';
 import * as ldk from 'lightningdevkit';
 
 import { createPeerSockets } from '../../src/engine/peer-sockets.js';
+import { reserveHeap } from '../../src/engine/routing/ldk-graph.js';
 import {
   encodeAnnouncement,
   encodeIdList,
@@ -63,6 +64,7 @@ export async function createGossipPeer({ channels }) {
   }
 
   function sendChannels(nodeId, channelIds) {
+    reserveHeap();
     for (const channel of channelIds.map((id) => channelsById.get(id)).filter(Boolean)) {
       sockets.sendMessage(nodeId, MESSAGE_TYPES.announcement, encodeAnnouncement(channel));
       sockets.sendMessage(nodeId, MESSAGE_TYPES.update, encodeUpdate(channel, 0));

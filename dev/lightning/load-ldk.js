@@ -14,9 +14,20 @@ let nodeCount = 0;
 /** Prepares LDK's WebAssembly for one more node. One instance serves every node of a thread. */
 export async function loadLdk() {
   const wasmUrl = new URL('liblightningjs.wasm', import.meta.resolve('lightningdevkit'));
-  loading ??= readFile(wasmUrl).then(initializeWasmFromBinary);
+  loading ??= readFile(wasmUrl).then(initializeQuietly);
   await loading;
   if (++nodeCount % NODES_PER_COLLECTION === 0) await freeStoppedNodes();
+}
+
+/** The bindings print their version, which would corrupt `npm run bench -- --json`. */
+async function initializeQuietly(wasmBytes) {
+  const { log } = console;
+  console.log = (...values) => String(values[0]).startsWith('Loaded LDK') || log(...values);
+  try {
+    await initializeWasmFromBinary(wasmBytes);
+  } finally {
+    console.log = log;
+  }
 }
 
 /** Only finalizers free LDK's objects, and the collector does not see WebAssembly's memory. */

@@ -5,6 +5,8 @@ import { createEngineLightningNode } from '../../src/core/lightning/node/lightni
 import { createEngine } from '../../src/engine/engine.js';
 import { loadLdk } from './load-ldk.js';
 
+const WORKER_URL = new URL('engine-worker.js', import.meta.url);
+
 /** The real node in Node. `options` may replace `startEngine` and `connectTcp`. */
 export function createNodeLightningNode(options) {
   return createEngineLightningNode({ startEngine: startEngineInProcess, connectTcp, ...options });
@@ -27,8 +29,8 @@ export function startEngineInProcess({ onMessage }) {
 }
 
 /** Runs the engine on a thread and an instance of its own, as a WebView does. */
-export function startEngineInWorker({ onMessage, onExit }) {
-  const worker = new Worker(new URL('engine-worker.js', import.meta.url), { execArgv: [] });
+export function startEngineInWorker({ onMessage, onExit }, workerUrl = WORKER_URL) {
+  const worker = new Worker(workerUrl, { execArgv: [] });
   worker.on('message', onMessage);
   worker.on('error', onExit);
   return { send: (text) => worker.postMessage(text), terminate: () => worker.terminate() };

@@ -12,6 +12,7 @@ export function createGossipSync({ table, storage, sender, isPeerConnected, getN
   const connections = new Map();
   let current = null;
   let tickCount = 0;
+  let isPaused = false;
 
   function isDue(nodeId) {
     const syncSeconds = storage.getSyncSeconds(nodeId);
@@ -36,7 +37,7 @@ export function createGossipSync({ table, storage, sender, isPeerConnected, getN
     current = { nodeId, connection, peerSync };
   }
 
-  function endCurrentSync() {
+  function endSyncIfOver() {
     const { nodeId, connection, peerSync } = current;
     if (peerSync.isDone()) {
       peerSync.finish();
@@ -67,14 +68,20 @@ export function createGossipSync({ table, storage, sender, isPeerConnected, getN
         if (!isPeerConnected(nodeId)) connections.delete(nodeId);
       }
       if (!storage.isLoaded()) return;
-      if (current) endCurrentSync();
+      if (!isPaused) current?.peerSync.continueQuerying();
+      if (current) endSyncIfOver();
       for (const [nodeId, connection] of connections) {
         if (current?.nodeId === nodeId) continue;
         if (isDue(nodeId) && !current) startSync(nodeId);
         else if (!isDue(nodeId) && !connection.hasFilter) subscribeToUpdates(nodeId, connection);
       }
     },
+    /** Holds the next query back, at most until the next tick. */
+    setPaused(value) {
+      isPaused = value;
+    },
     tick() {
+      isPaused = false;
       if (!current) return;
       current.peerSync.tick();
       if (++tickCount % TICKS_PER_SAVE === 0) storage.saveChannels();

@@ -18,6 +18,8 @@ export function createGraphStorage({ rows, table }) {
   let isSaving = false;
   let isSaveQueued = false;
 
+  const isLoaded = () => unreadShardCount === 0;
+
   function loadChannels(onLoaded) {
     rows.read(MANIFEST_KEY, (content) => {
       const { shardIndexes, syncTimes } = content ? JSON.parse(content) : createEmptyManifest();
@@ -47,6 +49,8 @@ export function createGraphStorage({ rows, table }) {
   }
 
   function saveChannels() {
+    // The manifest would omit the shards that are still unread.
+    if (!isLoaded()) return;
     isSaveQueued = isSaving;
     if (isSaving) return;
     isSaving = true;
@@ -78,7 +82,7 @@ export function createGraphStorage({ rows, table }) {
   return {
     loadChannels,
     saveChannels,
-    isLoaded: () => unreadShardCount === 0,
+    isLoaded,
     hasSynced: () => syncSecondsByPeer.size > 0,
     getSyncSeconds: (nodeId) => syncSecondsByPeer.get(nodeId) ?? null,
     setSyncSeconds(nodeId, seconds) {

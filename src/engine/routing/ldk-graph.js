@@ -12,8 +12,9 @@ import {
 
 export const MAX_NODE_COUNT = 40_000;
 
-const CHANNELS_PER_RESERVATION = 4096;
-const RESERVATION_BYTES = 8 * 1024 * 1024;
+const FIRST_RESERVATION_COUNT = 256;
+const CHANNELS_PER_RESERVATION = 2048;
+const RESERVATION_BYTES = 16 * 1024 * 1024;
 
 /** LDK's `NetworkGraph`, filled from channel records without signatures. */
 export function createLdkGraph(network) {
@@ -78,7 +79,7 @@ export function createLdkGraph(network) {
     },
     /** Both nodes of `record` must have passed `admitNode`, in this run or before it was stored. */
     addChannel(record) {
-      if (++addedChannelCount % CHANNELS_PER_RESERVATION === 0) reserveHeap();
+      if (++addedChannelCount % CHANNELS_PER_RESERVATION === FIRST_RESERVATION_COUNT) reserveHeap();
       const channelId = getChannelId(record);
       announceChannel(channelId, [getNodeId(record, 0), getNodeId(record, 1)]);
       for (const direction of DIRECTIONS) setPolicy(channelId, getPolicy(record, direction));
@@ -94,7 +95,7 @@ export function createLdkGraph(network) {
  * LDK's allocator grows its memory by 64 KB at a time, and each growth can start a full garbage
  * collection. An argument that LDK copies, rejects and frees grows the memory in one step.
  */
-function reserveHeap() {
+export function reserveHeap() {
   ldk.NodeId.constructor_from_slice(new Uint8Array(RESERVATION_BYTES));
 }
 

@@ -13,7 +13,7 @@ const MAX_RESULTS_LENGTH = MAX_ROW_LENGTH / 2;
  * LDK's scorer, fed with the result of each payment path. The router is bound to one scorer
  * before any row is read, so the latest results are stored and replayed at the start.
  */
-export function createPathScoring({ graph, table, rows, logger, getNowSeconds }) {
+export function createPathScoring({ graph, table, rows, logger, getNowSeconds, onGraphEdit }) {
   const scorer = ldk.ProbabilisticScorer.constructor_new(
     ldk.ProbabilisticScoringDecayParameters.constructor_default(),
     graph.networkGraph,
@@ -79,6 +79,7 @@ export function createPathScoring({ graph, table, rows, logger, getNowSeconds })
     const channelId = getHopChannelId(hops[blamedHopIndex]);
     if (update.is_permanent) table.removeChannel(channelId);
     else table.markOld(channelId);
+    onGraphEdit();
   }
 
   const decayScores = () => scoreUpdate.time_passed(BigInt(getNowSeconds()));

@@ -5,6 +5,8 @@ import { MAX_CHANNEL_COUNT } from './channel-table.js';
 export const QUERY_CHANNEL_COUNT = 500;
 /** The second tick without progress ends a phase: 10 to 20 seconds. */
 export const MAX_SILENT_TICK_COUNT = 2;
+/** A peer that has answered a query may be limiting its rate, and is asked again after a minute. */
+export const MAX_THROTTLED_TICK_COUNT = 6;
 /** A peer that keeps trickling data cannot hold the sync for more than 30 minutes. */
 export const MAX_TICK_COUNT = 180;
 
@@ -15,7 +17,8 @@ const ESTIMATED_CHANNEL_COUNT = 45_000;
 
 /**
  * One sync with one peer. 'listing' collects the peer's channel ids, 'querying' fetches the missing
- * and old ones, and 'streaming' takes the whole history from a peer that ignores either query.
+ * and old ones (alternating with 'answered'), and 'streaming' takes the whole history from a peer
+ * that ignores either query.
  * `peer` is { queryAllIds(), queryChannels(channelIds), requestHistory() }.
  */
 export function startPeerSync({ table, peer, isFirstSync, startSeconds }) {
@@ -25,6 +28,7 @@ export function startPeerSync({ table, peer, isFirstSync, startSeconds }) {
   let phase = 'listing';
   let hasList = false;
   let isListComplete = false;
+  let hasAnsweredQuery = false;
   let neededCount = 0;
   let announcementCount = 0;
   let silentTickCount = 0;
@@ -62,7 +66,9 @@ export function startPeerSync({ table, peer, isFirstSync, startSeconds }) {
 
   function handleTimeout() {
     const isMuchPending = (channelCount) => pendingIds.size > channelCount * MAX_UNANSWERED_SHARE;
+    if (phase === 'answered' || phase === 'done') return;
     if (phase === 'streaming') return enterPhase('done');
+    if (hasAnsweredQuery) return queryNextChannels();
     if (phase === 'querying') return startStreaming(isMuchPending(listedIds.size));
     if (hasList) return startQuerying();
     const knownIds = table.listIds();
@@ -99,7 +105,12 @@ export function startPeerSync({ table, peer, isFirstSync, startSeconds }) {
     handleQueryEnd() {
       if (phase !== 'querying') return;
       for (const channelId of queriedIds) pendingIds.delete(channelId);
-      queryNextChannels();
+      hasAnsweredQuery = true;
+      enterPhase('answered');
+    },
+    /** Sends the next query, once the last one is answered. */
+    continueQuerying() {
+      if (phase === 'answered') queryNextChannels();
     },
     /** Follows the table's handling of an announcement or an update. */
     handleChannel(channelId, { isAnnouncement }) {
@@ -113,8 +124,9 @@ export function startPeerSync({ table, peer, isFirstSync, startSeconds }) {
       if (hasList && isStreamed && pendingIds.size === 0) enterPhase('done');
     },
     tick() {
+      const maxSilentCount = hasAnsweredQuery ? MAX_THROTTLED_TICK_COUNT : MAX_SILENT_TICK_COUNT;
       if (++tickCount >= MAX_TICK_COUNT) enterPhase('done');
-      else if (++silentTickCount >= MAX_SILENT_TICK_COUNT) handleTimeout();
+      else if (++silentTickCount >= maxSilentCount) handleTimeout();
     },
   };
 }

@@ -19,7 +19,14 @@ export function createRouting({ network, logger, entropySource, getNowMs, isPeer
   const table = createChannelTable({ graph, getNowSeconds });
   const rows = createRoutingRows({ network, host });
   const storage = createGraphStorage({ rows, table });
-  const scoring = createPathScoring({ graph, table, rows, logger, getNowSeconds });
+  const scoring = createPathScoring({
+    graph,
+    table,
+    rows,
+    logger,
+    getNowSeconds,
+    onGraphEdit: storage.saveChannels,
+  });
   const sender = createGossipSender(chainHash);
   const sync = createGossipSync({ table, storage, sender, isPeerConnected, getNowSeconds });
   const router = ldk.DefaultRouter.constructor_new(
@@ -45,7 +52,14 @@ export function createRouting({ network, logger, entropySource, getNowMs, isPeer
     messageRouter: messageRouter.as_MessageRouter(),
     messageHandler: createGossipHandler({ chainHash, sender, sync }),
     getState,
-    handleEvent: scoring.handleEvent,
+    /** A payment's messages would otherwise wait behind a reply at each round trip. */
+    pauseSync: () => sync.setPaused(true),
+    handleEvent(event) {
+      scoring.handleEvent(event);
+      if (event instanceof ldk.Event_PaymentSent || event instanceof ldk.Event_PaymentFailed) {
+        sync.setPaused(false);
+      }
+    },
     tick() {
       sync.tick();
       scoring.decayScores();

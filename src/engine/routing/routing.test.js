@@ -120,6 +120,22 @@ test('after a stored sync', async (testContext) => {
   });
 });
 
+test('a fee that has risen is fetched at the next sync, also after a restart', async (testContext) => {
+  const network = await createGossipNetwork(testContext);
+  const { wallet, gossipPeer, clock, payeeChannel, payPayee, waitForStoredSync } = network;
+  const oldTimestamp = payeeChannel.timestamp - 60;
+  gossipPeer.setChannels([{ ...payeeChannel, feeBaseMsat: 0, timestamp: oldTimestamp }]);
+  await waitForStoredSync();
+  assert.equal((await payPayee()).failureCode, 'NO_ROUTE');
+
+  gossipPeer.setChannels([payeeChannel]);
+  await wallet.node.stop();
+  clock.advance(SYNC_INTERVAL_SECONDS * 1000);
+  await waitForStoredSync(wallet.start);
+
+  assert.equal((await payPayee()).status, 'succeeded');
+});
+
 test('routing works from memory when its storage fails', async (testContext) => {
   const { wallet, gossipPeer, payPayee } = await createGossipNetwork(testContext);
   const failCall = () => Promise.reject(new Error('disk is full'));
