@@ -2,12 +2,12 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import * as ldk from 'lightningdevkit';
 
 import { DISPUTE_DELAY_BLOCKS, MIN_CHANNEL_SAT } from '../core/lightning/limits.js';
-import { listLiveChannels } from './channel-details.js';
+import { hasAnchorOutputs, listLiveChannels } from './channel-details.js';
 import { getFreeCapacitySat } from './channel-opening.js';
 import { encodeChannelId } from './ldk-values.js';
 
 /** Decides on the channels that peers propose. It answers in the same step (LDK #5545). */
-export function createChannelAcceptance({ manager, monitors, records, peers, addRecord }) {
+export function createChannelAcceptance({ manager, monitors, records, peers, reserve, addRecord }) {
   const termsByTemporaryId = new Map();
 
   function getRefusal(event) {
@@ -23,6 +23,11 @@ export function createChannelAcceptance({ manager, monitors, records, peers, add
     if (event.is_announced) return 'This node accepts only unannounced channels';
     if (capacitySat < MIN_CHANNEL_SAT) return `The minimum channel size is ${MIN_CHANNEL_SAT} sat`;
     if (capacitySat > freeCapacitySat) return `The maximum channel size is ${freeCapacitySat} sat`;
+    // Without the reserve no HTLC of an anchor channel can be claimed on-chain, so the peer could
+    // take back a payment after it has learnt the preimage. LDK then proposes the older type.
+    if (hasAnchorOutputs(event.channel_type) && reserve.getTopUpOutput() !== null) {
+      return 'This node has no on-chain reserve for anchors; use option_static_remotekey';
+    }
     return null;
   }
 

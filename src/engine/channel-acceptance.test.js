@@ -66,6 +66,21 @@ test('announced, small and oversized channels are refused', async (t) => {
   await assert.rejects(proposeChannel({ amountSat: 30_001 }), /maximum channel size is 30000/);
 });
 
+test('without a fee reserve, a peer with anchors has to open its channel without them', async (t) => {
+  const { wallet, proposeChannel } = await createApprovedNetwork(t);
+
+  const { channelId } = await proposeChannel();
+
+  assert.equal(wallet.getChannel(channelId).hasAnchors, false);
+});
+
+test("with a fee reserve, a peer's anchor channel is accepted", async (t) => {
+  const { openChannel, acceptChannel } = await createTestNetwork(t);
+  await openChannel();
+
+  assert.equal((await acceptChannel()).hasAnchors, true);
+});
+
 test('the id of a closed channel cannot be proposed again (LDK #5545, #5562)', async (t) => {
   const { wallet, proposeChannel, acceptChannel } = await createApprovedNetwork(t);
   const { id } = await acceptChannel();

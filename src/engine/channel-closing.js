@@ -3,6 +3,7 @@ import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/
 import * as ldk from 'lightningdevkit';
 
 import { WalletError } from '../core/errors.js';
+import { getMaxClosingFeeSat } from '../core/lightning/limits.js';
 import { FINAL_CONFIRMATION_COUNT } from './chain-state.js';
 import { listLiveChannels } from './channel-details.js';
 import { getFundingOutput } from './channel-records.js';
@@ -28,10 +29,15 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     manager.force_close_broadcasting_latest_txn(...getIds(record), 'Channel force-closed');
   }
 
-  function closeCooperatively(record, channel) {
+  function closeCooperatively(record, channel, maxFeeSat) {
     // A restart during a close with HTLCs ends in a force close (LDK #5080).
     if (channel.htlcs.length > 0) {
       throw new WalletError('CHANNEL_HAS_PENDING_PAYMENTS', `channel ${record.id} has HTLCs`);
+    }
+    const feeSat = record.isOutbound ? getMaxClosingFeeSat(chain.getFeeEstimate()) : 0;
+    if (maxFeeSat !== null && feeSat > maxFeeSat) {
+      const message = `the close can cost feeSat ${feeSat}, above maxFeeSat ${maxFeeSat}`;
+      throw new WalletError('CLOSING_FEE_EXCEEDED', message);
     }
     // LDK makes a target fee rate its minimum, and force-closes when LND proposes less.
     if (!manager.close_channel(...getIds(record)).is_ok()) {
@@ -39,7 +45,7 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     }
   }
 
-  function closeChannel({ channelId, isForced }) {
+  function closeChannel({ channelId, isForced, maxFeeSat }) {
     const record = records.get(channelId);
     if (!record || isSpent(record)) {
       throw new WalletError('CHANNEL_NOT_FOUND', `channel ${channelId} is unknown or closed`);
@@ -51,7 +57,7 @@ export function createChannelClosing({ manager, monitors, chain, records, socket
     if (channel && isForced) {
       forceClose(record, 'forcedByUser');
     } else if (channel && !channel.isClosing) {
-      closeCooperatively(record, channel);
+      closeCooperatively(record, channel, maxFeeSat);
     } else if (isForced && record.closeReason === 'cooperative') {
       // The agreed transaction does not confirm: its fee is too low, or it is invalid (LDK #5507).
       records.update(channelId, { closeReason: 'forcedByUser' });

@@ -4,7 +4,11 @@ import test from 'node:test';
 import { createTestNetwork } from '../../dev/lightning/test-network.js';
 import { waitUntil } from '../../dev/wait-until.js';
 import { ANCHOR_RESERVE_SAT, getMaxClosingFeeSat } from '../core/lightning/limits.js';
-import { listStaticOutputScripts } from '../core/lightning/static-outputs.js';
+import {
+  buildStaticOutputSweep,
+  getAnchorReserveScript,
+  listStaticOutputScripts,
+} from '../core/lightning/static-outputs.js';
 
 // The commitment, its fee bump, claims and sweeps, at the regtest chain's default fee rates.
 const MAX_CLOSING_COST_SAT = 15_000;
@@ -48,6 +52,19 @@ async function holdPayment({ wallet, peer }) {
   await wallet.node.pay(request);
   await waitUntil(() => peer.getInvoice(request.paymentHash).status === 'held');
   return request;
+}
+
+/** Spends the reserve that `fundingTxid` paid, as a recovery on another phone does. */
+function spendReserve({ chain, keys, fundingTxid: txid }) {
+  const script = getAnchorReserveScript(keys);
+  const vout = chain.getTransaction(txid).outputs.findIndex((output) => output.script === script);
+  const { transactionHex } = buildStaticOutputSweep({
+    keys,
+    outputs: [{ txid, vout, script, valueSat: ANCHOR_RESERVE_SAT }],
+    destinationScript: `0014${'ab'.repeat(20)}`,
+    feeRateSatVb: 2,
+  });
+  chain.submitTransaction(transactionHex);
 }
 
 const waitForMempool = (chain) => waitUntil(() => chain.getMempoolTxids().length > 0);
@@ -166,6 +183,18 @@ test('a cooperative close costs no more than the quoted maximum', async (t) => {
   assert.ok(feeSat <= getMaxClosingFeeSat(chain.getFeeRates()), `feeSat is ${feeSat}`);
 });
 
+test('a cooperative close does not start once it could cost more than maxFeeSat', async (t) => {
+  const { wallet, chain, openChannel } = await createTestNetwork(t);
+  const { id: channelId } = await openChannel();
+  const maxFeeSat = getMaxClosingFeeSat(chain.getFeeRates());
+  chain.setFeeRates({ halfHourSatVb: 7 });
+  await wallet.node.sync();
+
+  await assert.rejects(wallet.node.closeChannel({ channelId, maxFeeSat }), {
+    code: 'CLOSING_FEE_EXCEEDED',
+  });
+});
+
 test('a cooperative close needs the peer', async (t) => {
   const { wallet, peer, channelId } = await createUsedNetwork(t);
   peer.setOnline(false);
@@ -214,9 +243,11 @@ test('a commitment is bumped as far as the reserve allows when the fee target is
 });
 
 test('an anchor commitment is broadcast even with no reserve', async (t) => {
-  const { wallet, peer, chain, acceptChannel } = await createTestNetwork(t);
-  const { id } = await acceptChannel({ pushSat: 50_000 });
+  const { wallet, peer, chain, openChannel, mineBlocks } = await createTestNetwork(t);
+  const { id, fundingTxid } = await openChannel();
   await peer.stop();
+  spendReserve({ chain, keys: wallet.keys, fundingTxid });
+  await mineBlocks(1);
 
   await wallet.node.closeChannel({ channelId: id, isForced: true });
 

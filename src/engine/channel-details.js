@@ -61,6 +61,7 @@ function readChannelDetails(details) {
     canSendMsat: isOpen ? Number(details.get_next_outbound_htlc_limit_msat()) : 0,
     inboundMsat: isOpen ? inboundMsat : 0,
     isUsable: Boolean(details.get_is_usable()),
+    hasAnchors,
     isOpen,
     isClosing,
     htlcs,

@@ -8,7 +8,7 @@ import { createAnchorReserve } from './anchor-reserve.js';
 import { createChainUpdates } from './chain-updates.js';
 import { createChannelAcceptance } from './channel-acceptance.js';
 import { createChannelClosing } from './channel-closing.js';
-import { hasAnchorOutputs } from './channel-details.js';
+import { hasAnchorOutputs, listLiveChannels } from './channel-details.js';
 import { createChannelOpening } from './channel-opening.js';
 import { createFeeBumper } from './fee-bumper.js';
 import { loadLdkContext } from './ldk-context.js';
@@ -61,7 +61,7 @@ export function createNode({ network, keys, rows, faults, host }) {
   const reserve = createAnchorReserve({ ...context, script: context.reserveScript, sweeper });
   const feeBumper = createFeeBumper({ ...context, reserve, logger: context.logger.ldkLogger });
   const opening = createChannelOpening({ ...context, peers, reserve, addRecord });
-  const acceptance = createChannelAcceptance({ ...context, peers, addRecord });
+  const acceptance = createChannelAcceptance({ ...context, peers, reserve, addRecord });
   const closing = createChannelClosing(context);
   const nodeSecretKey = context.keysManager.get_node_secret_key();
   const receiving = createReceiving({ ...context, nodeSecretKey, savePayment });
@@ -122,8 +122,10 @@ export function createNode({ network, keys, rows, faults, host }) {
   }
 
   function releaseUnusedReserve() {
+    // Only the manager lists an accepted channel that its peer has not funded yet.
+    const channels = [...getSnapshot().channels, ...listLiveChannels(manager)];
     const needsReserve = ({ hasAnchors, state }) => hasAnchors && state !== 'closed';
-    if (!opening.hasOpenings() && !getSnapshot().channels.some(needsReserve)) reserve.release();
+    if (!opening.hasOpenings() && !channels.some(needsReserve)) reserve.release();
   }
 
   const methods = {
@@ -168,7 +170,11 @@ export function createNode({ network, keys, rows, faults, host }) {
 
     createInvoice: receiving.createInvoice,
     getPaymentHash: sending.getPaymentHash,
-    startPayment: sending.startPayment,
+    startPayment(parameters) {
+      const payment = sending.startPayment(parameters);
+      routing.pauseSync();
+      return payment;
+    },
 
     checkChannelOpen: opening.checkChannelOpen,
     negotiateChannel: opening.negotiateChannel,

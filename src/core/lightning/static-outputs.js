@@ -4,9 +4,9 @@ import { OutScript, p2wpkh, Script, SigHash, Transaction } from '@scure/btc-sign
 import { sha256 } from '@noble/hashes/sha2.js';
 
 import { WalletError } from '../errors.js';
+import { DUST_LIMIT_SAT } from '../onchain/fees.js';
 import { derivePaymentKey, PAYMENT_KEY_COUNT } from './keys.js';
 
-const DUST_LIMIT_SAT = 546;
 const REPLACEABLE_SEQUENCE = 0xfffffffd;
 // Version, locktime, counts, SegWit marker and one output's amount and script length.
 const SWEEP_OVERHEAD_WEIGHT = 78;
@@ -66,14 +66,17 @@ export function buildStaticOutputSweep({ keys, outputs, destinationScript, feeRa
   return { transactionHex, txid: transaction.id, amountSat, feeSat };
 }
 
-/** Splits `valueSat` into the amount and the fee of a sweep with one output. */
+/**
+ * Splits `valueSat` into the amount and the fee of a sweep with one output. A sweep has no
+ * deadline, so it is refused while the fee would take more than arrives.
+ */
 export function planSweep({ valueSat, inputWeight, destinationScript, feeRateSatVb }) {
   const weight = SWEEP_OVERHEAD_WEIGHT + inputWeight + (destinationScript.length / 2) * 4;
   const feeSat = Math.ceil(Math.ceil(weight / 4) * feeRateSatVb);
-  if (valueSat - feeSat < DUST_LIMIT_SAT) {
+  if (valueSat - feeSat < Math.max(DUST_LIMIT_SAT, feeSat)) {
     throw new WalletError(
       'SWEEP_UNECONOMICAL',
-      `valueSat ${valueSat} minus feeSat ${feeSat} is below the dust limit`,
+      `valueSat ${valueSat} minus feeSat ${feeSat} is below the dust limit or the fee`,
       { valueSat, feeSat },
     );
   }

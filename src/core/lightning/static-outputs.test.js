@@ -45,6 +45,11 @@ test('a sweep that would leave dust is refused', () => {
   assert.throws(() => buildSweep([output]), { code: 'SWEEP_UNECONOMICAL' });
 });
 
+test('a sweep whose fee would exceed what arrives is refused', () => {
+  const output = { txid: '11'.repeat(32), vout: 0, valueSat: 10_000, script: scripts[0] };
+  assert.throws(() => buildSweep([output], 50), { code: 'SWEEP_UNECONOMICAL' });
+});
+
 test("an output that is not the wallet's is refused", () => {
   const output = { txid: '11'.repeat(32), vout: 0, valueSat: 10_000, script: destinationScript };
   assert.throws(() => buildSweep([output]), { code: 'SWEEP_OUTPUT_UNKNOWN' });

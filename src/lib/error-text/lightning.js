@@ -32,7 +32,8 @@ const engineText = {
   },
   CHAIN_NOT_SYNCED: {
     title: 'Spending is catching up',
-    message: 'It needs the latest blocks first. Check your connection and try again in a moment.',
+    message:
+      "It needs the latest blocks first. If this lasts, check your connection, your phone's date and the server in Settings.",
   },
   ROUTING_NOT_READY: {
     title: 'Still getting ready',
@@ -132,6 +133,10 @@ const channelText = {
   CHANNEL_STATE_OUTDATED: {
     title: 'Only the peer can close this channel',
     message: "This phone's record of it is out of date, and using it would lose the funds.",
+  },
+  CLOSING_FEE_EXCEEDED: {
+    title: 'Network fees have risen',
+    message: 'Check the new fee, then confirm again.',
   },
   CHANNEL_HAS_PENDING_PAYMENTS: {
     title: 'A payment is still pending',

@@ -6,11 +6,13 @@ import { createChainReader } from './chain-reader.js';
 /** With an older view of the chain, the node could accept an HTLC that has already expired. */
 export const MAX_CHAIN_AGE_MS = 10 * 60_000;
 const MAX_POLL_AGE_MS = 30_000;
+// A server with an older tip has stopped following the chain. Regtest mines only on demand.
+const MAX_TIP_AGES_MS = { mainnet: 6 * 3_600_000, regtest: Infinity };
 
 /** Brings the engine to the tip after every poll of `chain`, and broadcasts its transactions. */
 export function createChainSync({ session, chain, clock, network, getSavingsScript, onPassEnd }) {
   const enqueueBroadcast = createSerialQueue();
-  let syncedTipHash = null;
+  let syncedTip = null;
   let syncedAtMs = null;
   let hasFailedBroadcast = false;
   let isClosed = false;
@@ -47,15 +49,15 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
     const watchList = await session.call('beginChainSync', { feeEstimate, savingsScript });
     const reader = createChainReader({ client: chain.client, network, tip });
     await reader.checkProgress(watchList.tip);
-    const isNewTip = tip.hash !== syncedTipHash;
+    const isNewTip = tip.hash !== syncedTip?.hash;
     if (isNewTip) await applyChain(reader, watchList);
     if (isNewTip || hasFailedBroadcast) {
       hasFailedBroadcast = false;
       await session.call('finishChainSync');
     }
     reader.checkComplete();
-    syncedTipHash = tip.hash;
-    syncedAtMs = lastOnlineAtMs;
+    if (isNewTip) syncedTip = await reader.readTip();
+    if (clock.now() - syncedTip.timeMs < MAX_TIP_AGES_MS[network]) syncedAtMs = lastOnlineAtMs;
   }
 
   const passes = createCoalescedTask(async () => {
@@ -64,7 +66,7 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
       await runPass();
     } catch {
       // The next poll repeats the whole pass; until one succeeds, `isSynced` tells.
-      syncedTipHash = null;
+      syncedTip = null;
     }
     if (!isClosed) onPassEnd();
   });

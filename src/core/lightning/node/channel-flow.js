@@ -60,7 +60,7 @@ export function createChannelFlow({ waitForRun }) {
 
   return {
     openChannel: (parameters) => enqueueOpening(() => openChannel(parameters)),
-    async closeChannel({ channelId, isForced }) {
+    async closeChannel({ channelId, isForced, maxFeeSat }) {
       const run = await waitForRun();
       const findChannel = ({ channels }) => channels.find(({ id }) => id === channelId);
       const channel = findChannel(run.getSnapshot());
@@ -70,7 +70,7 @@ export function createChannelFlow({ waitForRun }) {
           await run.waitForSnapshot((snapshot) => isIdle(findChannel(snapshot)), IDLE_TIMEOUT_MS);
         }
       }
-      await run.session.call('closeChannel', { channelId, isForced });
+      await run.session.call('closeChannel', { channelId, isForced, maxFeeSat });
       await run.chainSync.waitForBroadcasts();
     },
     async requestChannelClose({ peer, channelId = null }) {

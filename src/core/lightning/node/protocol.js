@@ -105,7 +105,11 @@ const METHOD_PARAMETERS = {
   negotiateChannel: { openId: id, peer, amountSat: createIntegerSchema(0, MAX_AMOUNT_SAT) },
   fundChannel: { openId: id, transactionHex },
   abortChannelOpen: { openId: id },
-  closeChannel: { channelId: hash, isForced: v.optional(v.boolean(), false) },
+  closeChannel: {
+    channelId: hash,
+    isForced: v.optional(v.boolean(), false),
+    maxFeeSat: v.nullish(createIntegerSchema(0), null),
+  },
   checkCloseRequest: { peer, channelId: v.nullish(hash, null) },
   sendCloseRequest: { nodeId, channelId: hash },
   sendCloseAllRequest: { nodeId },

@@ -11,9 +11,7 @@ export function createChannelSweeper(dependencies) {
   async function buildSweep(output, feeRateSatVb) {
     const destinationScript = await getSavingsScript();
     try {
-      const outputs = [output];
-      const sweep = buildStaticOutputSweep({ keys, outputs, destinationScript, feeRateSatVb });
-      return sweep.feeSat > sweep.amountSat ? null : sweep;
+      return buildStaticOutputSweep({ keys, outputs: [output], destinationScript, feeRateSatVb });
     } catch (error) {
       if (hasErrorCode(error, 'SWEEP_UNECONOMICAL')) return null;
       throw error;
