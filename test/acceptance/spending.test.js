@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../dev/fixtures/credentials.js';
+import { getMaxClosingFeeSat } from '../../src/core/lightning/limits.js';
 import { enterPin } from './support/enter-pin.js';
 import { navigate, press, renderApp } from './support/render-app.js';
 
@@ -118,4 +119,25 @@ test('with the peer offline, Move to savings leads to a force close that shows i
   await runtime.refresh();
 
   expect(await screen.findByText('Closing · about 24 h left')).toBeOnTheScreen();
+});
+
+test('Move to savings shows the most that the close can cost', async () => {
+  const { runtime } = await openSpending();
+  const maxFeeSat = getMaxClosingFeeSat(runtime.chain.store.getState().feeEstimate);
+
+  await press('Move to savings');
+
+  const expected = `Network fee, up to ${maxFeeSat.toLocaleString('en-US')} sats`;
+  expect(await screen.findByLabelText(expected)).toBeOnTheScreen();
+});
+
+test('a node that is behind the chain does not blame its peer or offer a force close', async () => {
+  const { fakeLightning } = (await renderApp({ wallet: { channel } })).sandbox;
+  fakeLightning.setChainSynced(false);
+  fakeLightning.setPeerConnected(false);
+
+  navigate('/move-to-savings');
+
+  expect(await screen.findByText('Spending is catching up')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Force close' })).toBeNull();
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { TEST_PIN } from '../../dev/fixtures/credentials.js';
 import { fundWallet } from '../../dev/fixtures/wallet.js';
@@ -51,6 +52,18 @@ test('the status turns to ready with the first confirmation', async () => {
   sandbox.regtestChain.mineBlocks(1);
 
   expect(await screen.findByText('Ready to spend')).toBeOnTheScreen();
+});
+
+test('going back does not hide a transfer that is under way', async () => {
+  const { sandbox } = await enterAmount('20000');
+  sandbox.fakeLightning.setStatus('starting');
+  await confirmTransfer();
+  await screen.findByText('Asking Harbour');
+
+  act(() => router.back());
+  sandbox.fakeLightning.setStatus('ready');
+
+  expect(await screen.findByText('On its way')).toBeOnTheScreen();
 });
 
 test('an amount below the minimum cannot be reviewed', async () => {

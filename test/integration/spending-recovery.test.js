@@ -128,6 +128,16 @@ test('a channel that its peer closes long after the restore is still swept', asy
   assert.equal(getLostChannel(wallet).stage, 'sweeping');
 });
 
+test("a peer's channel is offered for recovery when only the node's storage is lost", async (context) => {
+  const wallet = await startSpendingWallet(context, { mnemonic: null, channel: INBOUND_CHANNEL });
+
+  await wallet.restart(wallet.fakeLightning.loseChannels);
+  await wallet.lightning.waitUntilReady();
+  await wallet.lightning.checkRecovery();
+
+  assert.equal(getLostChannel(wallet)?.stage, 'open');
+});
+
 test('a channel closed before the data loss needs nothing', async (context) => {
   const wallet = await startSpendingWallet(context, { coinAmountsSat: [500_000] });
   const { id } = await wallet.openChannel(100_000);

@@ -24,6 +24,15 @@ test('a transfer takes exactly the quoted total from Savings', async (context) =
   assert.equal(wallet.getSavings().balanceSat, SAVINGS_SAT - quote.totalSat);
 });
 
+test('a quote marks a fee above half of the amount as high', async (context) => {
+  const { lightning, services } = await startSpendingWallet(context, { coinAmountsSat });
+  const [peer] = services.lightningPeers;
+
+  const quote = await lightning.quoteTransfer({ peer, amountSat: 20_000, feeRateSatVb: 100 });
+
+  assert.equal(quote.isFeeHigh, true);
+});
+
 test('the largest transfer keeps a change output for a boost', async (context) => {
   const wallet = await startSpendingWallet(context, { coinAmountsSat });
   const { maxSat } = await wallet.lightning.getTransferLimits({ feeRateSatVb: 4 });

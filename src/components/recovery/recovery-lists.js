@@ -7,12 +7,19 @@ import Plug from 'lucide-react-native/icons/plug';
 import Zap from 'lucide-react-native/icons/zap';
 
 import { formatNodeUri } from '../../core/lightning/node-uri.js';
+import { listKnownPeers } from '../../core/lightning/recovery/known-peers.js';
+import { useServices } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { ListRow } from '../common/list-row.js';
 import { Section } from '../common/section.js';
 import { AmountRow } from '../spending/amount-row.js';
-import { usePeerNames } from '../spending/use-spending.js';
-import { describeRequest, describeStage, isInProgress, needsConsent } from './recovery-status.js';
+import { usePeerNames, useSpending } from '../spending/use-spending.js';
+import {
+  describePeerRequest,
+  describeStage,
+  isInProgress,
+  needsConsent,
+} from './recovery-status.js';
 
 function useOpenPeerForm() {
   const router = useRouter();
@@ -62,19 +69,21 @@ function getAppearance(channel, hasFailed) {
 }
 
 /** The ways to find a channel that a peer opened, which the 12 words alone do not show. */
-export function PeerSourceList({ peers }) {
+export function PeerSourceList() {
+  const { lightningPeers } = useServices();
+  const { peers, channels } = useSpending((state) => state.recovery);
   const router = useRouter();
   const getPeerName = usePeerNames();
   const openPeerForm = useOpenPeerForm();
   return (
     <Section title="Did a peer open a channel to you?" hasDividers>
-      {peers.map((peer) => (
+      {listKnownPeers({ peers, channels, bundledPeers: lightningPeers }).map((peer) => (
         <ListRow
           key={peer.nodeId}
           icon={Zap}
           title={getPeerName(peer.nodeId)}
-          subtitle={peer.isApproved ? describeRequest(peer) : 'A former peer · not contacted'}
-          onPress={() => openPeerForm(formatNodeUri(peer))}
+          subtitle={describePeerRequest(peer)}
+          onPress={() => openPeerForm(peer.host ? formatNodeUri(peer) : `${peer.nodeId}@`)}
         />
       ))}
       <ListRow

@@ -17,6 +17,9 @@ import { OtherPhoneWarning } from './other-phone-warning.js';
 import { LostChannelList, PeerSourceList } from './recovery-lists.js';
 import { isInProgress, needsConsent } from './recovery-status.js';
 
+const UNSEEN_CHANNEL_MESSAGE =
+  "A channel that a peer opened to you may still hold funds. Your 12 words can't show it, so ask that peer below.";
+
 const HEADINGS = {
   searching: {
     title: 'Looking for channels',
@@ -32,15 +35,12 @@ const HEADINGS = {
     message:
       'This takes from minutes to days, depending on the peer. It continues whenever Holdfast is open.',
   },
-  complete: { title: 'Nothing left to recover', message: 'Every earlier channel is closed.' },
-  empty: {
-    title: 'No earlier channels',
-    message: 'Holdfast finds the channels that your 12 words opened by itself.',
-  },
+  closed: { title: 'These channels are closed', message: UNSEEN_CHANNEL_MESSAGE },
+  empty: { title: 'No channels found yet', message: UNSEEN_CHANNEL_MESSAGE },
 };
 
 export function RecoveryScreen() {
-  const { channels, peers, errorCode } = useSpending((state) => state.recovery);
+  const { channels, errorCode } = useSpending((state) => state.recovery);
   const step = useRecoveryStep(channels);
   return (
     <Screen
@@ -59,7 +59,7 @@ export function RecoveryScreen() {
       {step === 'consent' && <OtherPhoneWarning />}
       {step === 'searching' && <SkeletonRows rowCount={1} />}
       <LostChannelList channels={channels} />
-      <PeerSourceList peers={peers} />
+      <PeerSourceList />
     </Screen>
   );
 }
@@ -70,7 +70,7 @@ function useRecoveryStep(channels) {
   if (channels.some(needsConsent)) return 'consent';
   if (channels.some(isInProgress)) return 'progress';
   if (isChecking || (isRestored && !hasSearched)) return 'searching';
-  return channels.length > 0 ? 'complete' : 'empty';
+  return channels.length > 0 ? 'closed' : 'empty';
 }
 
 function ConsentActions({ channels }) {

@@ -19,12 +19,16 @@ export function isInProgress({ stage, isApproved }) {
 
 export function describeStage(channel) {
   if (channel.stage !== 'open') return STAGE_TEXT[channel.stage];
-  return channel.isApproved ? describeRequest(channel) : 'Still open';
+  return channel.isApproved ? describeRequest(channel, 'Asked to close') : 'Still open';
 }
 
-/** How the request to close stands, for a channel or a peer. */
-export function describeRequest({ errorCode, requestedAtMs }) {
+export function describePeerRequest(peer) {
+  if (!peer.isApproved) return 'Not asked yet';
+  return describeRequest(peer, 'Asked to close any channel');
+}
+
+function describeRequest({ errorCode, requestedAtMs }, requestedText) {
   if (errorCode === 'RECOVERY_ADDRESS_UNKNOWN') return "Needs the peer's address";
   if (errorCode) return "Can't reach the peer · still trying";
-  return requestedAtMs === null ? 'Contacting the peer' : 'Asked to close';
+  return requestedAtMs === null ? 'Contacting the peer' : requestedText;
 }

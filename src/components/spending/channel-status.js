@@ -14,7 +14,7 @@ export function formatBlockDuration(blockCount) {
 
 /** `{ icon, color, title, detail }` of `channel`, such as 'Open' and 'peer online'. */
 export function useChannelStatus(channel) {
-  const isReady = useSpending(({ status }) => status === 'ready');
+  const isReady = useSpending(({ status, isChainSynced }) => status === 'ready' && isChainSynced);
   const blockHeight = useSpending((state) => state.blockHeight);
 
   if (channel.state === 'opening') {
@@ -54,7 +54,11 @@ export function getChannelBalanceSat(channel) {
   return channel.state === 'closing' ? channel.closingSat : channel.localSat;
 }
 
-/** A force close is the only way out before the channel opens, or while the peer stalls a close. */
-export function canForceClose({ state, closeReason, closingTxid }) {
-  return state !== 'closing' || (closeReason === 'cooperative' && closingTxid === null);
+/**
+ * A force close is the only way out before the channel opens, while the peer stalls a close, and
+ * when the network does not take the agreed transaction, so that Savings never sees it.
+ */
+export function canForceClose({ state, closeReason, closingTxid, closingSat }) {
+  if (state !== 'closing') return true;
+  return closeReason === 'cooperative' && (closingTxid === null || closingSat > 0);
 }

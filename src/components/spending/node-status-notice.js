@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline, useRuntime } from '../../providers/application.js';
+import { useErrorText } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { ProgressBar } from '../common/progress-bar.js';
@@ -13,7 +14,9 @@ import { useSpending } from './use-spending.js';
 export function NodeStatusNotice() {
   const isOffline = useIsOffline();
   const status = useSpending((state) => state.status);
+  const isChainSynced = useSpending((state) => state.isChainSynced);
   const unavailableError = useSpending((state) => state.unavailableError);
+  const catchingUpText = useErrorText({ code: 'CHAIN_NOT_SYNCED' });
 
   if (unavailableError) return <ErrorNotice error={unavailableError} />;
   if (isOffline) {
@@ -22,7 +25,7 @@ export function NodeStatusNotice() {
   if (status === 'starting') {
     return <Notice icon={Loader} title="Getting ready" message="Starting your Lightning node." />;
   }
-  return null;
+  return isChainSynced ? null : <Notice icon={Loader} {...catchingUpText} />;
 }
 
 export function RestartButton() {

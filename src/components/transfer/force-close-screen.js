@@ -46,7 +46,14 @@ export function ForceCloseScreen() {
       title: `It takes ${formatBlockDuration(delayBlocks)}`,
       message: "The funds are locked until then. This can't be undone.",
     },
-    { icon: Coins, title: 'It costs more', message: `Network fees are ${close.feeText}.` },
+    {
+      icon: Coins,
+      title: 'It costs more',
+      message:
+        close.costSat === null
+          ? 'It pays network fees now, and again when the wait ends.'
+          : `About ${formatSats(close.costSat)} at today's network fees, and more if they rise before it ends.`,
+    },
     {
       icon: Smartphone,
       title: 'Keep this phone until then',

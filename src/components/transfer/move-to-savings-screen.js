@@ -9,14 +9,13 @@ import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { ChoiceRow } from '../common/choice-row.js';
-import { DetailRow } from '../common/detail-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { Section } from '../common/section.js';
 import { EmptyState, StatusView } from '../common/status-view.js';
 import { Text } from '../common/text.js';
+import { CostSummary } from '../fees/cost-summary.js';
 import { GlassButton } from '../glass/glass-button.js';
-import { GlassCard } from '../glass/glass-card.js';
 import { ChannelRow } from '../spending/channel-row.js';
 import { NodeStatusNotice } from '../spending/node-status-notice.js';
 import { usePeerNames, useSpending } from '../spending/use-spending.js';
@@ -28,7 +27,7 @@ const TITLE = 'Move to savings';
 export function MoveToSavingsScreen() {
   const { channelId } = useLocalSearchParams();
   const isOffline = useIsOffline();
-  const isReady = useSpending(({ status }) => status === 'ready');
+  const isReady = useSpending(({ status, isChainSynced }) => status === 'ready' && isChainSynced);
   const channels = useSpending((state) => state.channels).filter(
     ({ id, state }) => state === 'open' && (!channelId || id === channelId),
   );
@@ -38,6 +37,8 @@ export function MoveToSavingsScreen() {
   const selectedChannels = connectedChannels.filter(({ id }) => !excludedIds.includes(id));
   const close = useChannelClose({ channels: selectedChannels, isForced: false });
   const shownChannels = connectedChannels.length > 0 ? selectedChannels : channels;
+  const amountSat = shownChannels.reduce((sum, { localSat }) => sum + localSat, 0);
+  const hasCost = selectedChannels.length > 0 && close.costSat !== null;
 
   if (channels.length === 0) {
     return (
@@ -65,19 +66,19 @@ export function MoveToSavingsScreen() {
       title={TITLE}
       leading="close"
       footer={
-        <GlassButton
-          label="Confirm with PIN"
-          icon={Lock}
-          isDisabled={selectedChannels.length === 0 || isOffline || !isReady}
-          isBusy={close.isPending}
-          onPress={() => close.run()}
-        />
+        <>
+          <CloseCosts amountSat={amountSat} costSat={hasCost ? close.costSat : null} />
+          <GlassButton
+            label="Confirm with PIN"
+            icon={Lock}
+            isDisabled={!hasCost || isOffline || !isReady}
+            isBusy={close.isPending}
+            onPress={() => close.run()}
+          />
+        </>
       }
     >
-      <AmountDisplay
-        label="To Savings"
-        amountSat={shownChannels.reduce((sum, { localSat }) => sum + localSat, 0)}
-      />
+      <AmountDisplay label="From Spending" amountSat={amountSat} />
       <NodeStatusNotice />
       <ErrorNotice error={close.error} />
       {isReady &&
@@ -98,21 +99,34 @@ export function MoveToSavingsScreen() {
         </Section>
       )}
       {connectedChannels.length > 0 && (
-        <>
-          <GlassCard hasRows>
-            <Section hasDividers>
-              <DetailRow label="To" value="Savings" color="onchain" />
-              <DetailRow label="Network fee" value={close.feeText} />
-              <DetailRow label="Confirms in" value="about an hour" />
-            </Section>
-          </GlassCard>
-          <Text variant="caption" color="muted" isCentered>
-            A channel moves as a whole and then closes. The fee comes out of its balance.
-            {hasFeeReserve && ' The fee reserve follows once your last channel has closed.'}
-          </Text>
-        </>
+        <Text variant="caption" color="muted" isCentered>
+          A channel moves as a whole and then closes. The peer picks the fee.
+          {hasFeeReserve &&
+            ' The fee reserve follows, less its own network fee, once your last channel has closed.'}
+        </Text>
       )}
     </Screen>
+  );
+}
+
+/** The peer picks the fee, within the limit `costSat`, which is null while it is unknown. */
+function CloseCosts({ amountSat, costSat }) {
+  const { formatSats } = useFormat();
+  if (costSat === null) return null;
+  const values =
+    costSat === 0
+      ? { fee: 'Paid by the peer', arrival: formatSats(amountSat) }
+      : {
+          fee: `up to ${formatSats(costSat)}`,
+          arrival: `at least ${formatSats(amountSat - costSat)}`,
+        };
+  return (
+    <CostSummary
+      rows={[
+        { label: 'Network fee', value: values.fee },
+        { label: 'To Savings', value: values.arrival },
+      ]}
+    />
   );
 }
 

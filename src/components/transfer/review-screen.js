@@ -1,22 +1,26 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 
+import { HOT_WALLET_ID } from '../../core/constants.js';
+import { getMaxClosingFeeSat } from '../../core/lightning/limits.js';
 import { getCheckIntervalDays } from '../../core/lightning/reminders.js';
-import { useIsOffline, useRuntime, useServices } from '../../providers/application.js';
-import { useFiat } from '../../providers/fiat.js';
+import { useRuntime, useServices } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { DetailRow } from '../common/detail-row.js';
 import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
-import { Section } from '../common/section.js';
 import { StatusView } from '../common/status-view.js';
+import { CostSummary } from '../fees/cost-summary.js';
 import { FeePicker } from '../fees/fee-picker.js';
-import { GlassButton } from '../glass/glass-button.js';
+import { useFeeQuotes } from '../fees/use-plan.js';
 import { useRequirePin } from '../security/use-require-pin.js';
+import { ConfirmPlanButton } from '../send/confirm-plan-button.js';
+import { useFormatWithFiat } from '../send/review-parts.js';
 import { NodeStatusNotice } from '../spending/node-status-notice.js';
 import { usePeerNames } from '../spending/use-spending.js';
 import { TransferFailure } from './transfer-failure.js';
@@ -25,21 +29,25 @@ import { useShowStatus } from './use-show-status.js';
 import { useTransferResult } from './use-transfer-result.js';
 
 export function ReviewScreen() {
+  const navigation = useNavigation();
   const showStatus = useShowStatus();
   const { lightning } = useRuntime();
   const { haptics } = useServices();
   const requirePin = useRequirePin();
-  const isOffline = useIsOffline();
   const { peer, amountSat, feeChoice } = useTransferDraft();
   const peerName = usePeerNames()(peer.nodeId);
   const [isConfirmed, setIsConfirmed] = useState(false);
 
+  const quoteAtRate = useCallback(
+    (feeRateSatVb) => lightning.quoteTransfer({ peer, amountSat, feeRateSatVb }),
+    [lightning, peer, amountSat],
+  );
+  const getFeeSat = useFeeQuotes(quoteAtRate, feeChoice);
   const { feeRateSatVb } = feeChoice;
   const quoting = useTransferResult(
     useCallback(
-      async () =>
-        feeRateSatVb === null ? null : lightning.quoteTransfer({ peer, amountSat, feeRateSatVb }),
-      [lightning, peer, amountSat, feeRateSatVb],
+      async () => (feeRateSatVb === null ? null : quoteAtRate(feeRateSatVb)),
+      [quoteAtRate, feeRateSatVb],
     ),
   );
 
@@ -50,6 +58,11 @@ export function ReviewScreen() {
     const { id: channelId } = await lightning.startTransfer(quote);
     haptics.playSuccess();
     showStatus({ channelId });
+  });
+
+  // Leaving would hide a transfer that goes on, and invite a second one. RESET shows its status.
+  usePreventRemove(isConfirmed && transfer.isPending, ({ data: { action } }) => {
+    if (action.type === 'RESET') navigation.dispatch(action);
   });
 
   if (transfer.error) {
@@ -74,44 +87,56 @@ export function ReviewScreen() {
     <Screen
       title="Review"
       footer={
-        <GlassButton
-          label="Confirm with PIN"
-          icon={Lock}
-          isDisabled={!quoting.value || isOffline}
-          onPress={() => transfer.run(quoting.value)}
-        />
+        <>
+          {quoting.lastValue && <TransferCosts quote={quoting.lastValue} />}
+          <ConfirmPlanButton
+            walletId={HOT_WALLET_ID}
+            plan={quoting.value}
+            onConfirm={() => transfer.run(quoting.value)}
+          />
+        </>
       }
     >
       <AmountDisplay label="Transfer" amountSat={amountSat} />
       <NodeStatusNotice />
-      <FeePicker feeChoice={feeChoice} />
+      <FeePicker feeChoice={feeChoice} getFeeSat={getFeeSat} />
       <ErrorNotice error={quoting.error} />
-      {quoting.lastValue && <TransferCosts quote={quoting.lastValue} peerName={peerName} />}
+      {quoting.lastValue && <ChannelTerms quote={quoting.lastValue} peerName={peerName} />}
     </Screen>
   );
 }
 
-function TransferCosts({ quote, peerName }) {
+function TransferCosts({ quote: { feeSat, feeReserveSat, totalSat } }) {
+  const { formatSats } = useFormat();
+  const formatWithFiat = useFormatWithFiat();
+  const reserveRows =
+    feeReserveSat > 0 ? [{ label: 'Fee reserve', value: formatSats(feeReserveSat) }] : [];
+  return (
+    <CostSummary
+      rows={[
+        { label: 'Network fee', value: formatWithFiat(feeSat) },
+        ...reserveRows,
+        { label: 'From Savings', value: formatSats(totalSat) },
+      ]}
+    />
+  );
+}
+
+function ChannelTerms({ quote: { channelReserveSat, feeReserveSat }, peerName }) {
   const router = useRouter();
   const { formatSats } = useFormat();
-  const { formatFiat } = useFiat();
-  const { feeSat, feeReserveSat, totalSat, channelReserveSat, closeFeeSat } = quote;
+  const feeEstimate = useStore(useRuntime().chain.store, (state) => state.feeEstimate);
   return (
     <>
-      <Section hasDividers>
-        <DetailRow
-          label="Peer"
-          value={peerName}
-          onPress={() => router.navigate('/transfer/peer')}
-        />
-        <DetailRow label="Network fee" value={`${formatSats(feeSat)} · ${formatFiat(feeSat)}`} />
-        {feeReserveSat > 0 && <DetailRow label="Fee reserve" value={formatSats(feeReserveSat)} />}
-        <DetailRow label="From Savings" value={formatSats(totalSat)} />
-      </Section>
+      <DetailRow label="Peer" value={peerName} onPress={() => router.navigate('/transfer/peer')} />
       <Notice
         accessible
         icon={CalendarClock}
-        title={`Closing later costs about ${formatSats(closeFeeSat)}`}
+        title={
+          feeEstimate
+            ? `At today's fees, closing costs up to ${formatSats(getMaxClosingFeeSat(feeEstimate))}`
+            : 'Closing costs another network fee'
+        }
         message={`Until then about ${formatSats(channelReserveSat + feeReserveSat)} stay yours as reserves, but can't be sent. Open Holdfast at least every ${getCheckIntervalDays()} days.`}
       />
     </>

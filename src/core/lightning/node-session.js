@@ -96,9 +96,18 @@ export async function openNodeSession(dependencies) {
     if (hotWallet.store.getState().errorCode === null) state.removeDepartedItems(departedItems);
   });
 
+  /**
+   * A phone's backup restores the summary but never the node's storage. The summary is then the
+   * only record of the channels that peers opened.
+   */
+  function recoverForgottenRecords(previousSummary) {
+    // A database that refuses this write also keeps that summary, for the next start.
+    recovery.addRecords(listRecoverableRecords(previousSummary)).catch(() => {});
+  }
+
   function readNodeState() {
     if (isStopped) return;
-    const { status, unavailableCode, routing, blockHeight } = node.getState();
+    const { status, unavailableCode, routing, blockHeight, isChainSynced } = node.getState();
     const hasStatusChanged = status !== nodeStatus;
     nodeStatus = status;
 
@@ -106,11 +115,13 @@ export async function openNodeSession(dependencies) {
       state.publish(describeUnavailability(unavailableCode));
       if (hasStatusChanged) recovery.check();
     } else if (status === 'ready') {
-      const savingsTxidCount = state.getSummary().savingsTxids.length;
+      const previousSummary = state.getSummary();
       state.recordNodeState(node);
-      saveAndPublish({ routing, blockHeight });
+      if (hasStatusChanged) recoverForgottenRecords(previousSummary);
+      saveAndPublish({ routing, blockHeight, isChainSynced });
       reminders.update();
-      if (state.getSummary().savingsTxids.length > savingsTxidCount) hotWallet.sync();
+      if (state.getSummary().savingsTxids.length > previousSummary.savingsTxids.length)
+        hotWallet.sync();
       if (hasStatusChanged) handleReady();
     } else {
       state.publish({ status: 'starting', unavailableError: null, routing });

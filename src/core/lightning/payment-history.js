@@ -1,6 +1,7 @@
 import { HOT_WALLET_ID } from '../constants.js';
 import { forEachInSteps, runInSlices } from '../onchain/steps.js';
 import { MSAT_PER_SAT, roundUpToSat } from '../payments/lightning-amounts.js';
+import { sanitizeNote } from '../payments/untrusted-text.js';
 
 const STATUSES = { pending: 'pending', succeeded: 'confirmed', failed: 'failed' };
 
@@ -85,7 +86,7 @@ function createActivity(payment) {
     createdAtMs: payment.createdAtMs,
     amountMsat,
     feeMsat,
-    description: description ?? '',
+    description: sanitizeNote(description ?? '') ?? '',
     invoice: payment.invoice ?? null,
     preimage: payment.preimage ?? null,
     failureCode: payment.failureCode ?? null,

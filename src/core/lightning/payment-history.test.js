@@ -51,3 +51,11 @@ test('any order of updates lists each payment once, newest first', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test("a payee's description of invisible characters is empty", () => {
+  const history = createPaymentHistory();
+
+  history.setPayment(createPayment('sent', 1, { description: '\u202e\u200b' }));
+
+  assert.equal(history.getActivity('sent').description, '');
+});

@@ -20,6 +20,7 @@ const INITIAL_STATE = {
   unavailableError: null,
   nodeId: null,
   blockHeight: null,
+  isChainSynced: false,
   routing: { status: 'idle', progress: 0 },
   balanceSat: 0,
   canSendSat: 0,
@@ -165,8 +166,9 @@ export function createSpendingState({ database, hotWallet }) {
 function listTransfers({ channels, savingsTxids }) {
   const transfers = {};
   for (const txid of savingsTxids) transfers[txid] = { direction: 'toSavings' };
-  for (const { isOutbound, fundingTxid, closingTxid } of channels) {
-    if (isOutbound && fundingTxid) transfers[fundingTxid] = { direction: 'toSpending' };
+  for (const { isOutbound, capacitySat, fundingTxid, closingTxid } of channels) {
+    if (isOutbound && fundingTxid)
+      transfers[fundingTxid] = { direction: 'toSpending', capacitySat };
     if (closingTxid) transfers[closingTxid] = { direction: 'toSavings' };
   }
   return transfers;

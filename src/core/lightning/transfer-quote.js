@@ -3,17 +3,9 @@ import { getAnchorReserveTopUpSat, getRemainingCapacitySat, MIN_CHANNEL_SAT } fr
 import { PLACEHOLDER_TAG_SCRIPT } from './recovery/recovery-tag.js';
 
 const PLACEHOLDER_RESERVE_SCRIPT = `0014${'00'.repeat(20)}`;
-// A cooperative close with two outputs; a commitment with anchors, its fee child and the sweep.
-const COOPERATIVE_CLOSE_VSIZE = 170;
-const FORCE_CLOSE_VSIZE = 580;
 // What peers usually ask. The real figure is known only once the peer has accepted.
 const USUAL_RESERVE_SHARE = 0.01;
 const USUAL_MIN_RESERVE_SAT = 1000;
-
-/** The network fees of closing one channel, whoever pays them. */
-export function estimateCloseFeeSat({ feeRateSatVb, isForced }) {
-  return Math.ceil((isForced ? FORCE_CLOSE_VSIZE : COOPERATIVE_CLOSE_VSIZE) * feeRateSatVb);
-}
 
 export function getMinTransferSat(peer) {
   return Math.max(MIN_CHANNEL_SAT, peer.minChannelSat ?? 0);
@@ -82,19 +74,19 @@ export function createTransferQuoter({ hotWallet, getSummary }) {
       throw new WalletError('CAPACITY_LIMIT_EXCEEDED', message, { remainingSat });
     }
     const feeReserveSat = getFeeReserveSat();
-    const { feeSat, inputs } = await planPreview({ amountSat, feeRateSatVb });
+    const { feeSat, isFeeHigh, inputs } = await planPreview({ amountSat, feeRateSatVb });
     return Object.freeze({
       peer,
       amountSat,
       feeRateSatVb,
       feeSat,
+      isFeeHigh,
       feeReserveSat,
       totalSat: amountSat + feeSat + feeReserveSat,
       channelReserveSat: Math.max(
         USUAL_MIN_RESERVE_SAT,
         Math.ceil(amountSat * USUAL_RESERVE_SHARE),
       ),
-      closeFeeSat: estimateCloseFeeSat({ feeRateSatVb, isForced: false }),
       outpoints: inputs.map(({ outpoint }) => outpoint),
     });
   }

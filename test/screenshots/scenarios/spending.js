@@ -114,6 +114,8 @@ export async function startingAndOffline(phone) {
     sandbox.fakeLightning.setRouting({ status: 'syncing', progress: 0.4 }),
   );
   await phone.capture('learning-routes');
+  await phone.run(({ sandbox }) => sandbox.fakeLightning.setChainSynced(false));
+  await phone.capture('catching-up');
   await phone.run(({ sandbox }) => sandbox.fakeLightning.setStatus('starting'));
   await phone.capture('starting');
   await phone.run(async ({ sandbox, runtime }) => {
@@ -171,4 +173,11 @@ export async function recovery(phone) {
   await phone.capture('recovery-complete');
   await phone.press("Enter the peer's address");
   await phone.capture('recovery-peer');
+}
+
+export async function recoveryWithoutChannels(phone) {
+  await phone.setUpWallet();
+  await phone.navigate('/recovery');
+  await phone.waitForText('No channels found yet');
+  await phone.capture('recovery-empty');
 }

@@ -105,8 +105,8 @@ export function listLostChannels(recovery, ownChannels) {
 export function describeRecovery(recovery, ownChannels) {
   const channels = listLostChannels(recovery, ownChannels);
   const transfers = {};
-  for (const { fundingTxid, savingsTxids } of channels) {
-    transfers[fundingTxid] = { direction: 'toSpending' };
+  for (const { capacitySat, fundingTxid, savingsTxids } of channels) {
+    transfers[fundingTxid] = { direction: 'toSpending', capacitySat };
     for (const txid of savingsTxids) transfers[txid] = { direction: 'toSavings' };
   }
   const items = channels
