@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { LaunchScreen, StartupErrorScreen } from '../src/components/navigation/launch-screens.js';
 import { PrivacyCover } from '../src/components/security/privacy-cover.js';
+import { StorefrontHost } from '../src/components/shop/storefront-host.js';
 import { getStackOptions, NAVIGATION_THEMES } from '../src/lib/navigation.js';
 import { FONT_ASSETS } from '../src/lib/typography.js';
 import { useApplication } from '../src/providers/application.js';
@@ -49,6 +50,7 @@ export default function RootLayout() {
           <Stack.Screen name="(wallet)" />
         </Stack.Protected>
       </Stack>
+      <StorefrontHost />
       <PrivacyCover />
     </ThemeProvider>
   );

@@ -7,6 +7,7 @@ import {
   getStackOptions,
   MODAL_OPTIONS,
   SHEET_OPTIONS,
+  STOREFRONT_OPTIONS,
 } from '../../src/lib/navigation.js';
 import { RuntimeContext, useApplication } from '../../src/providers/application.js';
 import { FiatProvider } from '../../src/providers/fiat.js';
@@ -36,6 +37,7 @@ export default function WalletLayout() {
       <FiatProvider>
         <Stack screenOptions={getStackOptions(colors)}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="storefront" options={STOREFRONT_OPTIONS} />
           {declareScreens(MODAL_ROUTES, MODAL_OPTIONS)}
           {declareScreens(FULL_SCREEN_ROUTES, FULL_SCREEN_MODAL_OPTIONS)}
           {declareScreens(SHEET_ROUTES, SHEET_OPTIONS)}

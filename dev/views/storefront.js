@@ -1,6 +1,6 @@
 import Gift from 'lucide-react-native/icons/gift';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { IconBadge } from '../../src/components/common/icon.js';
 import { ListRow } from '../../src/components/common/list-row.js';
@@ -26,7 +26,10 @@ export function createStorefrontView({ orders }) {
       setCheckout(nextCheckout);
       onNavigation({ url, canGoBack: nextCheckout !== null });
     }
-    useImperativeHandle(ref, () => ({ goBack: () => showCheckout(null) }));
+    useImperativeHandle(ref, () => ({
+      goBack: () => showCheckout(null),
+      dismissKeyboard: Keyboard.dismiss,
+    }));
 
     const postOrder = (order) => onMessage({ data: JSON.stringify(order), senderUrl: origin });
 

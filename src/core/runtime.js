@@ -8,6 +8,7 @@ import { createLightningService } from './lightning/lightning-service.js';
 import { createOnchainWallets } from './onchain-wallets.js';
 import { createPaymentService } from './payments/payment-service.js';
 import { createQuickPay } from './payments/quick-pay.js';
+import { createShopSession } from './shop/shop-session.js';
 import { createWidgetService } from './widgets/widget-service.js';
 
 /**
@@ -43,6 +44,7 @@ export async function startRuntime({ services, settings, registry, vault }) {
     await startPart(createWakeToPay({ ...shared, lightning }));
     const hardware = createHardwareService(shared);
     startedParts.push(hardware);
+    const shop = createShopSession({ services, lightning, onchainWallets });
 
     /** Checks every address and the channels now. */
     const refresh = async () => {
@@ -63,6 +65,7 @@ export async function startRuntime({ services, settings, registry, vault }) {
       payments,
       backup,
       hardware,
+      shop,
       widgets,
       refresh,
       stop,

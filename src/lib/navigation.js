@@ -22,6 +22,9 @@ export const MODAL_OPTIONS = { presentation: 'modal' };
 
 export const FULL_SCREEN_MODAL_OPTIONS = { presentation: 'fullScreenModal' };
 
+/** The storefront is drawn above the navigator, so it cannot follow a transition or a swipe. */
+export const STOREFRONT_OPTIONS = { animation: 'none', gestureEnabled: false };
+
 /** A short task, as tall as its content. Its screen is a `Sheet`. */
 export const SHEET_OPTIONS = {
   presentation: 'formSheet',

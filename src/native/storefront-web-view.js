@@ -7,6 +7,7 @@ import { deleteWebViewStorage, denyWebViewPermissions } from './web-view-control
 // The library hands every URL outside this list to `Linking.openURL` without asking, which would
 // let any frame open another app or a payment link. With "*", `onNavigationRequest` decides.
 const ALL_ORIGINS = ['*'];
+const BLUR_SCRIPT = 'if (document.activeElement) document.activeElement.blur(); true;';
 const BARE_ORIGIN_PATTERN = /^https?:\/\/[^/?#]+\/?$/;
 
 /** The embed posts to its parent window, which here is itself. This relays those messages. */
@@ -37,7 +38,15 @@ export function StorefrontWebView(props) {
   const { ref, url, origin, backgroundColor } = props;
   const { onMessage, onNavigationRequest, onNavigation, onOpenWindow, onLoad, onLoadError } = props;
   const webViewRef = useRef(null);
-  useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current.goBack() }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      goBack: () => webViewRef.current.goBack(),
+      // `Keyboard.dismiss` does not reach a field inside the page.
+      dismissKeyboard: () => webViewRef.current.injectJavaScript(BLUR_SCRIPT),
+    }),
+    [],
+  );
   useEffect(() => deleteSiteData, []);
 
   function handleMessage({ nativeEvent }) {
@@ -73,7 +82,8 @@ export function StorefrontWebView(props) {
       onError={() => onLoadError()}
       onHttpError={() => onLoadError()}
       onRenderProcessGone={() => onLoadError()}
-      onContentProcessDidTerminate={() => onLoadError()}
+      // iOS ends a background page to free memory. A reload keeps its URL and its session.
+      onContentProcessDidTerminate={() => webViewRef.current.reload()}
       incognito
       allowsBackForwardNavigationGestures
       allowsLinkPreview={false}

@@ -5,9 +5,15 @@ import { Platform } from 'react-native';
 
 import { buildRelayScript, StorefrontWebView } from './storefront-web-view.js';
 
+const mockReload = jest.fn();
 jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
-  return { WebView: (props) => <View testID="web-view" {...props} /> };
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ reload: mockReload }));
+    return <View testID="web-view" {...props} />;
+  }
+  return { WebView };
 });
 
 const mockModule = { denyPermissionRequests: jest.fn(), deleteStorage: jest.fn() };
@@ -65,7 +71,12 @@ test('a request that does not name its frame counts as top-level', () => {
   });
 });
 
-test.each(['error', 'httpError', 'renderProcessGone', 'contentProcessDidTerminate'])(
+test('a page whose process iOS has ended is reloaded in the same view', () => {
+  fireEvent(renderWebView().webView, 'contentProcessDidTerminate', { nativeEvent: {} });
+  expect(mockReload).toHaveBeenCalled();
+});
+
+test.each(['error', 'httpError', 'renderProcessGone'])(
   'the event %s is a load error',
   (eventName) => {
     const { webView, onLoadError } = renderWebView();

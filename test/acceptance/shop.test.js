@@ -59,6 +59,30 @@ test('a purchase goes through Review and the PIN to Success, and back to the ord
   ]);
 });
 
+test('a paid order is hidden by the lock, and is still there after it', async () => {
+  const { application } = await openStorefront();
+  await press(/^Corner Coffee/);
+  await confirmPayment();
+  await screen.findByText('Order paid');
+
+  act(() => application.security.lock());
+  expect(screen.queryByText('Your order')).toBeNull();
+
+  await enterPin(TEST_PIN);
+  await press('Shop', 'tab');
+  await press(/^Back to your order/);
+  expect(await screen.findByText('Your order')).toBeOnTheScreen();
+});
+
+test('Back leaves the shop from a paid order instead of the order’s page', async () => {
+  await openStorefront();
+  await press(/^Corner Coffee/);
+  await confirmPayment();
+  await press('Back');
+  await press(/^Back to your order/);
+  expect(await screen.findByText('Your order')).toBeOnTheScreen();
+});
+
 test('an order that Spending cannot cover is paid on-chain, once', async () => {
   const { sandbox } = await openStorefront();
   await press(/^Flatpack Living/);
@@ -117,6 +141,7 @@ test('a new order does not replace the one under review', async () => {
   postInvoice(app, { amountSat: 90_000, senderUrl: STOREFRONT_ORIGIN });
   await confirmPayment();
   expect(app.sandbox.fakeLightning.listPayments()).toMatchObject([{ amountMsat: 5_000_000 }]);
+  expect(await screen.findByText('Order paid')).toBeOnTheScreen();
 });
 
 test('a link to another site opens in the browser only after the user agrees', async () => {

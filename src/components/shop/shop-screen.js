@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import Headphones from 'lucide-react-native/icons/headphones';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tv from 'lucide-react-native/icons/tv';
@@ -9,8 +10,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { useServices } from '../../providers/application.js';
+import { useRuntime, useServices } from '../../providers/application.js';
 import { IconBadge } from '../common/icon.js';
 import { ListRow } from '../common/list-row.js';
 import { Notice } from '../common/notice.js';
@@ -34,6 +36,10 @@ const MORE_PAGES = [
 export function ShopScreen() {
   const router = useRouter();
   const { connectivity, storefront } = useServices();
+  const hasOrder = useStore(
+    useRuntime().shop.store,
+    ({ visit }) => visit?.checkout.listOrders().length > 0,
+  );
   const hasLargeText = useHasLargeText();
   const [isConnected, setIsConnected] = useState(true);
   useEffect(() => connectivity.subscribe(setIsConnected), [connectivity]);
@@ -48,6 +54,15 @@ export function ShopScreen() {
       </Text>
       {!isConnected && (
         <Notice icon={WifiOff} title="Offline" message="The shop needs an internet connection." />
+      )}
+      {hasOrder && (
+        <Notice
+          icon={ReceiptText}
+          color="onchain"
+          title="Back to your order"
+          message="It closes when you quit Holdfast"
+          onPress={() => router.navigate('/storefront')}
+        />
       )}
       <View style={styles.cards}>
         <ProductCard

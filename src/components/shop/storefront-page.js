@@ -28,7 +28,7 @@ export function StorefrontPage(props) {
 
   function showFailure() {
     setStatus('failed');
-    onHistoryChange(false);
+    onHistoryChange({ url, canGoBack: false });
   }
 
   function handleNavigationRequest(request) {
@@ -45,7 +45,7 @@ export function StorefrontPage(props) {
 
   function handleNavigation(page) {
     const decision = classifyNavigation(storefront, { url: page.url, isTopFrame: true });
-    if (decision === 'allow') onHistoryChange(page.canGoBack);
+    if (decision === 'allow') onHistoryChange(page);
     else showFailure();
   }
 

@@ -1,57 +1,43 @@
-import { useNavigation } from 'expo-router';
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { createCheckout, getOrderStatus } from '../../core/shop/checkout.js';
-import { useRuntime, useServices } from '../../providers/application.js';
+import { useRuntime } from '../../providers/application.js';
 import { useNow } from '../../providers/use-now.js';
 import { useOpenPayment } from '../send/use-open-payment.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
-/** Turns the storefront's messages into an order, and hands each new order to Review. */
-export function useCheckout() {
-  const navigation = useNavigation();
-  const { storefront, network, clock } = useServices();
-  const { lightning, onchainWallets } = useRuntime();
+/** Follows the order of `checkout`, and hands each new order to Review while `isShown`. */
+export function useCheckout(checkout, isShown) {
+  const { shop, payments, lightning, onchainWallets } = useRuntime();
   const openPayment = useOpenPayment();
-  const [checkout] = useState(() => createCheckout({ storefront, network }));
   const { order, error } = useStore(checkout.store);
   const walletsById = useStore(onchainWallets.store, (state) => state.walletsById);
-  const payers = useMemo(
-    () => [lightning, ...Object.values(walletsById)],
-    [lightning, walletsById],
-  );
-  const nowMs = useNow(EXPIRY_CHECK_INTERVAL_MS);
+  useNow(EXPIRY_CHECK_INTERVAL_MS);
 
-  // Review can pay from Spending, Savings or any hardware wallet, so all of them are watched.
   const subscribeToPayers = useCallback(
     (listener) => {
+      const payers = [lightning, ...Object.values(walletsById)];
       const unsubscribes = payers.map(({ store }) => store.subscribe(listener));
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },
-    [payers],
+    [lightning, walletsById],
   );
-
-  function getStatus(checkedOrder, timeMs) {
-    const activities = payers.flatMap(({ store }) => store.getState().activities);
-    return getOrderStatus(checkedOrder, { activities, nowMs: timeMs });
-  }
+  const orderStatus = useSyncExternalStore(subscribeToPayers, () => order && shop.getStatus(order));
 
   function reviewOrder(reviewedOrder) {
-    // While another screen is on top, a new order must not replace what the user is confirming.
-    if (!navigation.isFocused() || getStatus(reviewedOrder, clock.now()) !== 'unpaid') return;
+    if (shop.getStatus(reviewedOrder) !== 'unpaid') return;
     openPayment({ text: reviewedOrder.paymentText, source: 'shop' });
   }
 
   function receiveMessage(message) {
-    const newOrder = checkout.receiveMessage(message);
+    // A hidden page must not interrupt another screen. A second order, as from a double tap, would
+    // be offered for payment once the one under review is paid.
+    const acceptsOrders = isShown && payments.store.getState().draft === null;
+    const newOrder = checkout.receiveMessage(message, { acceptsOrders });
     if (newOrder) reviewOrder(newOrder);
+    return newOrder;
   }
 
-  const orderStatus = useSyncExternalStore(
-    subscribeToPayers,
-    () => order && getStatus(order, nowMs),
-  );
   return { order, orderStatus, error, receiveMessage, reviewOrder };
 }

@@ -46,12 +46,16 @@ export function createCheckout({ storefront, network }) {
 
   return {
     store,
+    listOrders: () => [...ordersByKey.values()],
 
-    /** Takes `{ data, senderUrl }`. Returns the order when the message opens a new one, else null. */
-    receiveMessage(rawMessage) {
+    /**
+     * Takes `{ data, senderUrl }`. Returns the order when the message opens a new one, else null.
+     * Without `acceptsOrders`, only updates of the current order are heard.
+     */
+    receiveMessage(rawMessage, { acceptsOrders = true } = {}) {
       try {
         const message = parseStorefrontMessage(storefront, rawMessage);
-        if (message.event === 'payment_intent') return addOrder(message);
+        if (message.event === 'payment_intent') return acceptsOrders ? addOrder(message) : null;
         updateOrder(message);
       } catch (error) {
         // Pages post many messages that are not meant for the wallet; those are not failures.
@@ -76,6 +80,11 @@ export function getOrderStatus(order, { activities, nowMs }) {
   if (statuses.includes('pending')) return 'sending';
   const isPastExpiry = order.expiresAtMs !== null && nowMs >= order.expiresAtMs;
   return isPastExpiry || order.storefrontStatus === 'expired' ? 'expired' : 'unpaid';
+}
+
+/** Whether money has left for an order with this status. */
+export function isPurchased(orderStatus) {
+  return orderStatus === 'sending' || orderStatus === 'paid';
 }
 
 function getOrderKey({ paymentHash, address }) {

@@ -80,6 +80,14 @@ export async function shopPurchase(phone) {
   await phone.press('Done');
   await phone.waitForText('Order paid');
   await phone.capture('order-paid');
+  await phone.press('Back');
+  await phone.waitForText('Back to your order');
+  await phone.capture('shop-with-order');
+  await phone.press(/^Flights/);
+  await phone.waitForText('Close this order?');
+  await phone.capture('order-close');
+  await phone.press('Close');
+  await phone.waitForText('Invented products');
 }
 
 export async function shopLoading(phone) {
