@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { SAMPLE_POSITION } from '../../dev/fixtures/merchants.js';
+import { SAMPLE_MERCHANTS, SAMPLE_POSITION } from '../../dev/fixtures/merchants.js';
 import { createSandbox } from '../../dev/sandbox.js';
+import { encodeMerchantFile } from '../../src/core/merchants/merchant-file.js';
 import { press, renderApp } from './support/render-app.js';
 
 const HostedMap = (props) => <View testID="hosted-map" {...props} />;
@@ -63,6 +64,16 @@ test('unknown payment methods read "Accepts bitcoin"', async () => {
   await openMap();
   await press(/^Livraria Página Torta/);
   expect(await screen.findByText('Accepts bitcoin')).toBeOnTheScreen();
+});
+
+test('places that no zoom separates open as a list', async () => {
+  const [place] = SAMPLE_MERCHANTS;
+  const file = encodeMerchantFile([place, { ...place, id: 'neighbour', name: 'Next Door' }]);
+  await openMap({ prepare: ({ merchantSource }) => merchantSource.setFile(file) });
+  await screen.findByText('Near you');
+  await press('2 places, zoom in');
+  await press('2 places, zoom in');
+  expect(await screen.findByRole('button', { name: 'Show the map' })).toBeOnTheScreen();
 });
 
 test('dragging the local map lists the places of the new area', async () => {

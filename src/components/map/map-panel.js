@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { BackHandler, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -20,6 +21,17 @@ export function MapPanel(props) {
   const top = useSharedValue(restingTop);
   const topStyle = useAnimatedStyle(() => ({ top: top.get() }));
   useEffect(() => top.set(withSpring(restingTop, PANEL_SPRING)), [top, restingTop]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isExpanded) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onExpandedChange(false);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isExpanded, onExpandedChange]),
+  );
 
   const drag = Gesture.Pan()
     .activeOffsetY([-8, 8])

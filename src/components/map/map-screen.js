@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { CITY_ZOOM, getClusterCamera, STREET_ZOOM } from '../../core/merchants/camera.js';
+import { CITY_ZOOM, getClusterCamera, MAX_ZOOM, STREET_ZOOM } from '../../core/merchants/camera.js';
 import { getDistanceMeters } from '../../core/merchants/geography.js';
 import { findNearestMerchants, searchEntries } from '../../core/merchants/merchant-index.js';
 import { MIN_TARGET_SIZE } from '../../lib/metrics.js';
@@ -72,8 +72,12 @@ export function MapScreen() {
   );
 
   const openCluster = useCallback(
-    ({ bounds }) => moveCamera(getClusterCamera(bounds, camera, layout.visibleSize)),
-    [camera, layout.visibleSize, moveCamera],
+    ({ bounds }) => {
+      // No zoom separates places in one building. They head the list, which starts at the centre.
+      if (camera.zoom >= MAX_ZOOM) changeExpansion(true);
+      moveCamera(getClusterCamera(bounds, camera, layout.visibleSize));
+    },
+    [camera, layout.visibleSize, changeExpansion, moveCamera],
   );
 
   function showNearestMatch() {
