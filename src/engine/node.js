@@ -14,6 +14,7 @@ import { createFeeBumper } from './fee-bumper.js';
 import { loadLdkContext } from './ldk-context.js';
 import { createEventCollector, encodeChannelId, readOutpoint } from './ldk-values.js';
 import { getFundingScript } from './monitor-set.js';
+import { createPaymentHistoryLimit } from './payment-history-limit.js';
 import { createPeerDirectory } from './peer-directory.js';
 import { createReceiving } from './receiving.js';
 import { createSending } from './sending.js';
@@ -77,6 +78,7 @@ export function createNode({ network, keys, rows, faults, host }) {
     receiving,
     sweeper,
     feeBumper,
+    createPaymentHistoryLimit(context),
   ];
 
   const collector = createEventCollector();
