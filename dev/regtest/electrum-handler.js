@@ -69,7 +69,6 @@ function createQueryMethods(chain) {
       );
       return { count, hex: headers.join(''), max: MAX_HEADER_COUNT };
     },
-    'blockchain.scripthash.get_history': (scriptHash) => listHistory(chain, scriptHash),
     'blockchain.scripthash.listunspent': (scriptHash) =>
       chain.listUnspentOutputs(reverseHex(scriptHash)).map(({ txid, vout, height, valueSat }) => ({
         tx_hash: txid,
@@ -103,22 +102,33 @@ function createQueryMethods(chain) {
 
 /**
  * The server side of one Electrum protocol 1.4 connection. Pass received text to `handleData`;
- * `sendMessage` gets each response, batch of responses and notification as a value.
+ * `sendMessage` gets each response, batch of responses and notification as a value. A script with
+ * more than `limits.maxHistoryLength` transactions is refused, as ElectrumX refuses it.
  */
-export function createElectrumHandler(chain, sendMessage) {
+export function createElectrumHandler(chain, sendMessage, limits = {}) {
   const statusesByScriptHash = new Map();
   let notifiedHeader = null;
   let partialLine = '';
   let isNotificationScheduled = false;
 
+  const isServed = (scriptHash) =>
+    listHistory(chain, scriptHash).length <= (limits.maxHistoryLength ?? Infinity);
+  const assertServed = (scriptHash) =>
+    requireValue(isServed(scriptHash), BAD_REQUEST, 'history too large');
+
   const methods = {
     ...createQueryMethods(chain),
+    'blockchain.scripthash.get_history'(scriptHash) {
+      assertServed(scriptHash);
+      return listHistory(chain, scriptHash);
+    },
     'blockchain.headers.subscribe'() {
       const tip = describeTip(chain);
       notifiedHeader = tip.hex;
       return tip;
     },
     'blockchain.scripthash.subscribe'(scriptHash) {
+      assertServed(scriptHash);
       statusesByScriptHash.set(scriptHash, getStatus(chain, scriptHash));
       return statusesByScriptHash.get(scriptHash);
     },
@@ -164,7 +174,7 @@ export function createElectrumHandler(chain, sendMessage) {
       notify('blockchain.headers.subscribe', [tip]);
     }
     for (const [scriptHash, notifiedStatus] of statusesByScriptHash) {
-      const status = getStatus(chain, scriptHash);
+      const status = isServed(scriptHash) ? getStatus(chain, scriptHash) : null;
       if (status === notifiedStatus) continue;
       statusesByScriptHash.set(scriptHash, status);
       notify('blockchain.scripthash.subscribe', [scriptHash, status]);

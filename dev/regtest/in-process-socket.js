@@ -1,3 +1,4 @@
+import { createElectrumClient } from '../../src/core/chain/electrum-client.js';
 import { createElectrumHandler } from './electrum-handler.js';
 
 export const IN_PROCESS_FINGERPRINT =
@@ -5,20 +6,23 @@ export const IN_PROCESS_FINGERPRINT =
 
 /**
  * An Electrum server on a regtest chain with no socket, as an `openTlsSocket`. `faults.fingerprint`
- * is the certificate that it shows, `faults.isOffline` refuses connections, and `requestLog` holds
- * each line that it received.
+ * is the certificate that it shows, `faults.isOffline` refuses connections, `faults.maxHistoryLength`
+ * limits the history of a script, and `requestLog` holds each line that it received.
  */
 export function createInProcessElectrumServer(chain) {
-  const faults = { isOffline: false, fingerprint: IN_PROCESS_FINGERPRINT };
+  const faults = {
+    isOffline: false,
+    fingerprint: IN_PROCESS_FINGERPRINT,
+    maxHistoryLength: Infinity,
+  };
   const requestLog = [];
   const closeFunctions = new Set();
 
   function openTlsSocket({ onSecure, onData, onClose }) {
     const deliver = (callback) =>
       Promise.resolve().then(() => closeFunctions.has(drop) && callback());
-    const handler = createElectrumHandler(chain, (message) =>
-      deliver(() => onData(`${JSON.stringify(message)}\n`)),
-    );
+    const sendMessage = (message) => deliver(() => onData(`${JSON.stringify(message)}\n`));
+    const handler = createElectrumHandler(chain, sendMessage, faults);
 
     function close() {
       closeFunctions.delete(drop);
@@ -42,4 +46,11 @@ export function createInProcessElectrumServer(chain) {
 
   const dropConnections = () => [...closeFunctions].forEach((drop) => drop());
   return { openTlsSocket, faults, requestLog, dropConnections };
+}
+
+/** The real Electrum client on such a server, with the server's `faults` and `requestLog`. */
+export function createInProcessElectrumClient(chain) {
+  const { openTlsSocket, faults, requestLog } = createInProcessElectrumServer(chain);
+  const certificateFingerprint = IN_PROCESS_FINGERPRINT;
+  return { ...createElectrumClient({ certificateFingerprint, openTlsSocket }), faults, requestLog };
 }

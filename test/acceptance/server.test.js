@@ -110,3 +110,18 @@ test('going back to the default server drops the pinned certificate', async () =
     serverCertificateFingerprint: null,
   });
 });
+
+test('Home says when the server cannot list the history of an address', async () => {
+  const { app, electrumServer } = await openServerScreen(ELECTRUM_SETTINGS);
+  const { hotWallet } = app.runtime;
+  navigate('/');
+
+  await act(async () => {
+    electrumServer.faults.maxHistoryLength = 0;
+    app.sandbox.regtestChain.fundAddress((await hotWallet.getReceiveAddress()).address, 1000);
+    electrumServer.dropConnections();
+    await hotWallet.sync();
+  });
+
+  expect(await screen.findByText('Your balance may be incomplete')).toBeOnTheScreen();
+});

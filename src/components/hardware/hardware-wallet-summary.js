@@ -19,6 +19,7 @@ import { Skeleton } from '../common/skeleton.js';
 import { Text } from '../common/text.js';
 import { GlassIconButton } from '../glass/glass-icon-button.js';
 import { useOpenPayment } from '../send/use-open-payment.js';
+import { IncompleteBalanceNotice } from '../server/incomplete-balance-notice.js';
 import { usePairedDevice } from './use-hardware-records.js';
 
 /** The top of a hardware wallet's page: its balance and what can be done with it. */
@@ -61,6 +62,7 @@ export function HardwareWalletSummary({ record, wallet }) {
         />
       </View>
       <ScanStatus scan={scan} onRetry={() => wallet.sync()} />
+      <IncompleteBalanceNotice walletId={record.id} />
     </View>
   );
 }

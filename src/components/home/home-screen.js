@@ -14,6 +14,7 @@ import { Icon } from '../common/icon.js';
 import { PressTarget } from '../common/press-target.js';
 import { useTabInsets } from '../common/use-tab-insets.js';
 import { HardwareWalletList } from '../hardware/hardware-wallet-list.js';
+import { IncompleteBalanceNotice } from '../server/incomplete-balance-notice.js';
 import { LightningNotices } from '../spending/lightning-notices.js';
 import { BalanceSplit } from './balance-split.js';
 import { ConnectionStatus } from './connection-status.js';
@@ -54,6 +55,7 @@ function HomeHeader() {
       <BalanceSplit />
       <HomeActions />
       <RestoreProgress />
+      <IncompleteBalanceNotice walletId={HOT_WALLET_ID} />
       <BackupBanner />
       <LightningNotices />
       <HardwareWalletList />

@@ -13,13 +13,19 @@ import {
 } from './electrum-session.js';
 import { buildFeeEstimate, FEE_TARGETS } from './fee-estimate.js';
 import {
+  catchHistoryTooLarge,
+  createHistoryTooLargeError,
+  MAX_HISTORY_LENGTH,
+  UNREADABLE_STATUS,
+} from './history-limit.js';
+import {
   createBlockNotFoundError,
   createInvalidResponseError,
   createTransactionNotFoundError,
+  getSortHeight,
   hashSchema,
   headerSchema,
   hexSchema,
-  MAX_HISTORY_LENGTH,
   merkleProofSchema,
   parseResponse,
   sortHistory,
@@ -38,9 +44,8 @@ const URGENT = { isUrgent: true };
 
 const tipSchema = v.object({ height: uint32Schema, hex: headerSchema });
 // An unconfirmed transaction has height 0, or -1 when it has an unconfirmed parent.
-const historySchema = v.pipe(
-  v.array(v.object({ tx_hash: hashSchema, height: v.union([v.literal(-1), uint32Schema]) })),
-  v.maxLength(MAX_HISTORY_LENGTH),
+const historySchema = v.array(
+  v.object({ tx_hash: hashSchema, height: v.union([v.literal(-1), uint32Schema]) }),
 );
 
 /**
@@ -102,8 +107,9 @@ export function createElectrumClient({ limits, ...socketOptions }) {
       scriptHashesByScript.set(script, getElectrumScriptHash(script));
       await yieldIfDue();
     }
+    const getStatus = (script) => getSession().getScriptStatus(scriptHashesByScript.get(script));
     return Promise.all(
-      scripts.map((script) => getSession().getScriptStatus(scriptHashesByScript.get(script))),
+      scripts.map((script) => catchHistoryTooLarge(getStatus(script), UNREADABLE_STATUS)),
     );
   }
 
@@ -114,6 +120,7 @@ export function createElectrumClient({ limits, ...socketOptions }) {
       params,
       historySchema,
     );
+    if (entries.length > MAX_HISTORY_LENGTH) throw createHistoryTooLargeError();
     const heightsByTxid = new Map(entries.map(({ tx_hash, height }) => [tx_hash, height]));
     return [...heightsByTxid].map(([txid, height]) => ({
       txid,
@@ -163,9 +170,15 @@ export function createElectrumClient({ limits, ...socketOptions }) {
     return proof;
   }
 
-  // The protocol has no lookup by outpoint, but a spender is in the history of the spent script.
+  // The protocol has no lookup by outpoint, but a spender is in the history of the spent script,
+  // no earlier than the output.
   async function getOutputSpend({ txid, vout, script }) {
-    const entries = (await listScriptEntries(script)).filter((entry) => entry.txid !== txid);
+    const history = await listScriptEntries(script);
+    const source = history.find((entry) => entry.txid === txid);
+    const minHeight = source ? getSortHeight(source) : 0;
+    const entries = history.filter(
+      (entry) => entry !== source && getSortHeight(entry) >= minHeight,
+    );
     const hexes = await Promise.all(entries.map((entry) => getTransaction(entry.txid)));
     const yieldIfDue = createYielder();
     for (const [index, hex] of hexes.entries()) {

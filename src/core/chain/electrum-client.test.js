@@ -120,3 +120,14 @@ test('does not take a failing node for a missing transaction', async (context) =
   });
   await assert.rejects(client.getTransactions(['ab'.repeat(32)]), { code: 'SERVER_FAILED' });
 });
+
+test('looks for a spender only among transactions that are not older than the output', async (context) => {
+  const { chain, server, client } = setUpClient(context);
+  chain.fundScript(PAYEE_SCRIPT, 1000);
+  chain.mineBlocks();
+  const txid = chain.fundScript(PAYEE_SCRIPT, 2000);
+
+  await client.getOutputSpend({ txid, vout: 0, script: PAYEE_SCRIPT });
+
+  assert.doesNotMatch(server.requestLog.join(), /transaction\.get/);
+});

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { WalletError } from '../errors.js';
 import { openElectrumRpc } from './electrum-rpc.js';
+import { createHistoryTooLargeError, isHistoryRefusal } from './history-limit.js';
 import { hashSchema, parseResponse, sanitizeServerMessage } from './responses.js';
 import { hashScript } from './transaction-bytes.js';
 
@@ -61,6 +62,7 @@ export function openElectrumSession({ onNotification, onClose, ...rpcOptions }) 
 
   async function call(method, params, schema, options) {
     const { result, error } = await tryCall(method, params, options);
+    if (error && isHistoryRefusal(error.message)) throw createHistoryTooLargeError();
     if (error) throw createServerError(method, error);
     return parseResponse(schema, result);
   }

@@ -7,6 +7,13 @@ import { createBroadcastRejectedError, isAlreadyKnownMessage } from './broadcast
 import * as schemas from './esplora-schemas.js';
 import { createEsploraTransport, DEFAULT_ESPLORA_LIMITS } from './esplora-transport.js';
 import { buildFeeEstimate } from './fee-estimate.js';
+import {
+  catchHistoryTooLarge,
+  createHistoryTooLargeError,
+  isHistoryRefusal,
+  MAX_HISTORY_LENGTH,
+  UNREADABLE_STATUS,
+} from './history-limit.js';
 import { mapConcurrently } from './map-concurrently.js';
 import {
   createBlockNotFoundError,
@@ -14,7 +21,6 @@ import {
   createTransactionNotFoundError,
   hashSchema,
   headerSchema,
-  MAX_HISTORY_LENGTH,
   merkleProofSchema,
   parseJsonResponse,
   parseResponse,
@@ -51,6 +57,17 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
     return parseResponse(schema, parseJsonResponse(await getText(path, options)));
   }
 
+  /** `getJson` for the routes whose cost grows with the history of a script. */
+  async function getScriptJson(path, schema) {
+    const response = await transport.sendRequest(path).catch((error) => {
+      throw error.details?.isOversized ? createHistoryTooLargeError() : error;
+    });
+    if (response.status >= HTTP_BAD_REQUEST && isHistoryRefusal(response.text)) {
+      throw createHistoryTooLargeError();
+    }
+    return parseResponse(schema, parseJsonResponse(readSuccessText(response)));
+  }
+
   // The height is read from the block, since a second tip request could describe a newer block.
   async function getTip() {
     const hash = parseResponse(hashSchema, await getText('/blocks/tip/hash', { isUrgent: true }));
@@ -78,7 +95,7 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
 
   async function getScriptStatus(script) {
     const path = getScriptPath(script);
-    const { chain_stats: chain, mempool_stats: mempool } = await getJson(
+    const { chain_stats: chain, mempool_stats: mempool } = await getScriptJson(
       path,
       schemas.scriptSchema,
     );
@@ -94,7 +111,7 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
   async function getHistoryPage(path) {
     const yieldIfDue = createYielder();
     const entries = [];
-    for (const transaction of await getJson(path, schemas.transactionListSchema)) {
+    for (const transaction of await getScriptJson(path, schemas.transactionListSchema)) {
       transactionCache.set(transaction.txid, schemas.serializeTransaction(transaction));
       entries.push({ txid: transaction.txid, ...transaction.status });
       await yieldIfDue();
@@ -104,6 +121,8 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
 
   async function getScriptHistory(script) {
     const path = getScriptPath(script);
+    if (confirmedCountsByScript.get(script) > MAX_HISTORY_LENGTH)
+      throw createHistoryTooLargeError();
     const expectedCount = confirmedCountsByScript.get(script) ?? Infinity;
     const entriesByTxid = new Map();
     const confirmedTxids = new Set();
@@ -118,9 +137,7 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
         confirmedTxids.add(entry.txid);
         cursor = `/${entry.txid}`;
       }
-      if (entriesByTxid.size > MAX_HISTORY_LENGTH) {
-        throw createPagingError(`exceeds ${MAX_HISTORY_LENGTH} transactions`);
-      }
+      if (entriesByTxid.size > MAX_HISTORY_LENGTH) throw createHistoryTooLargeError();
       // The count alone is not enough: a block may have arrived since it was read.
       if (page.length < MIN_FULL_PAGE_LENGTH && confirmedTxids.size >= expectedCount) break;
       page = await getHistoryPage(`${path}/txs/chain${cursor}`);
@@ -193,7 +210,9 @@ export function createEsploraClient({ baseUrl, fetch, limits: limitOverrides }) 
     getBlockHash,
     getBlockHeader,
     getScriptStatuses: (scripts) =>
-      mapConcurrently(scripts, limits.maxConcurrentCount, getScriptStatus),
+      mapConcurrently(scripts, limits.maxConcurrentCount, (script) =>
+        catchHistoryTooLarge(getScriptStatus(script), UNREADABLE_STATUS),
+      ),
     getScriptHistory,
     getTransactions: (txids) => mapConcurrently(txids, limits.maxConcurrentCount, getTransaction),
     getTransactionStatus,

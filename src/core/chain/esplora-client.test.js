@@ -219,3 +219,55 @@ test('a gateway timeout on a broadcast is not a refusal', async () => {
   const hex = encodePayment(createSpendableCoin(chain));
   await assert.rejects(client.broadcastTransaction(hex), { code: 'SERVER_FAILED' });
 });
+
+describe('a history that is too large', () => {
+  test('is refused by its tx_count, before any page is read', async () => {
+    const statistics = { tx_count: 50_001, funded_txo_sum: 0, spent_txo_sum: 0 };
+    const body = JSON.stringify({
+      chain_stats: statistics,
+      mempool_stats: { ...statistics, tx_count: 0 },
+    });
+    const { client, urls } = setUpClient({
+      intercept: () => createResponse({ status: 200, body }),
+    });
+    await client.getScriptStatuses([PAYEE_SCRIPT]);
+
+    await assert.rejects(client.getScriptHistory(PAYEE_SCRIPT), { code: 'HISTORY_TOO_LARGE' });
+    assert.equal(urls.length, 1);
+  });
+
+  for (const [description, response] of [
+    ['a refusal', { status: 400, body: 'Too many history transactions (>500).' }],
+    ['an oversized page', { status: 200, body: '', headers: { 'content-length': '20000000' } }],
+  ]) {
+    test(`fails only its own script after ${description}`, async () => {
+      const { client, urls } = setUpClient({
+        intercept: (url, forward) => (url === urls[0] ? createResponse(response) : forward()),
+      });
+
+      const results = await Promise.allSettled(SCRIPTS.map(client.getScriptHistory));
+
+      const codes = results.flatMap(({ reason }) => reason?.code ?? []);
+      assert.deepEqual(codes, ['HISTORY_TOO_LARGE']);
+    });
+  }
+});
+
+test('a response that is cut short is not accepted', async () => {
+  const cutShort = async (url, forward) => {
+    const response = await forward();
+    return createResponse({ status: response.status, body: (await response.text()).slice(0, -2) });
+  };
+  const { chain, client } = setUpClient({ intercept: cutShort });
+  const txid = chain.fundScript(PAYEE_SCRIPT, 1000);
+
+  const results = await Promise.allSettled([
+    client.getTip(),
+    client.getBlockHash(1),
+    client.getScriptHistory(PAYEE_SCRIPT),
+    client.getTransactions([txid]),
+    client.broadcastTransaction(encodePayment(createSpendableCoin(chain))),
+  ]);
+
+  for (const { reason } of results) assert.equal(reason?.code, 'SERVER_RESPONSE_INVALID');
+});

@@ -51,7 +51,7 @@ export function createEsploraTransport({ baseUrl, fetch, limits }) {
       const error = toTransportError(cause, abortController.signal.aborted);
       abortController.abort();
       // Each waiting request would meet the same failure, one timeout after another.
-      queue.rejectWaitingTasks(error);
+      if (!error.details.isOversized) queue.rejectWaitingTasks(error);
       throw error;
     } finally {
       clearTimeout(timer);
@@ -103,6 +103,8 @@ export function createEsploraTransport({ baseUrl, fetch, limits }) {
 
 function assertResponseLength(length) {
   if (length > MAX_RESPONSE_LENGTH) {
-    throw createInvalidResponseError(`response length ${length} exceeds ${MAX_RESPONSE_LENGTH}`);
+    throw createInvalidResponseError(`response length ${length} exceeds ${MAX_RESPONSE_LENGTH}`, {
+      isOversized: true,
+    });
   }
 }

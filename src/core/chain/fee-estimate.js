@@ -1,5 +1,4 @@
-const MIN_FEE_RATE_SAT_VB = 1;
-const MAX_FEE_RATE_SAT_VB = 500;
+import { MAX_FEE_RATE_SAT_VB, MIN_FEE_RATE_SAT_VB } from '../onchain/fees.js';
 
 /** The confirmation target of each tier, in blocks, from the fastest tier to the slowest. */
 export const FEE_TARGETS = {

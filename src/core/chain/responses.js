@@ -5,8 +5,6 @@ import { getTransactionId } from './transaction-bytes.js';
 
 /** A page of Esplora history is the largest legitimate response: up to 75 transactions as JSON. */
 export const MAX_RESPONSE_LENGTH = 16_000_000;
-/** The most transactions that one script may have. It bounds a server that never stops paging. */
-export const MAX_HISTORY_LENGTH = 50_000;
 
 const MAX_SERVER_MESSAGE_LENGTH = 200;
 const MAX_MERKLE_DEPTH = 20;
@@ -31,8 +29,8 @@ export const merkleProofSchema = v.pipe(
   })),
 );
 
-export function createInvalidResponseError(message) {
-  return new WalletError('SERVER_RESPONSE_INVALID', message);
+export function createInvalidResponseError(message, details) {
+  return new WalletError('SERVER_RESPONSE_INVALID', message, details);
 }
 
 /** Returns `value` as `schema` reads it. The error names the field and never quotes the server. */
@@ -81,8 +79,10 @@ export function createBlockNotFoundError(height) {
   return new WalletError('BLOCK_NOT_FOUND', `the server has no block at height ${height}`);
 }
 
+/** The height of a history entry, with an unconfirmed one above every block. */
+export const getSortHeight = (entry) => entry.height ?? Number.MAX_SAFE_INTEGER;
+
 /** Orders history entries oldest first, with the unconfirmed ones last. */
 export function sortHistory(entries) {
-  const getSortHeight = (entry) => entry.height ?? Number.MAX_SAFE_INTEGER;
   return [...entries].sort((first, second) => getSortHeight(first) - getSortHeight(second));
 }

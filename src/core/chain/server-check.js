@@ -31,9 +31,9 @@ export function assertServerIsCurrent(tip, knownTip) {
 }
 
 /**
- * Tests a server before it is saved: its network, its script index, and its tip against `knownTip`. Resolves with the
- * tip. An Electrum server without an approved certificate fails with SERVER_CERTIFICATE_UNTRUSTED,
- * whose `details.fingerprint` is what the user approves.
+ * Tests a server before it is saved: its network, its script index, and its tip against `knownTip`.
+ * Resolves with the tip. An Electrum server without an approved certificate fails with
+ * SERVER_CERTIFICATE_UNTRUSTED, whose `details.fingerprint` is what the user approves.
  */
 export async function checkServer({ services, serverUrl, certificateFingerprint, knownTip }) {
   const client = services.createChainClient({ serverUrl, certificateFingerprint });

@@ -1,6 +1,6 @@
 import { WalletError } from '../errors.js';
 
-export const MAX_SERVER_URL_LENGTH = 300;
+const MAX_SERVER_URL_LENGTH = 300;
 
 const DEFAULT_PORTS = { https: 443, ssl: 50002 };
 const UNENCRYPTED_SCHEMES = ['http', 'tcp', 'ws'];

@@ -6,6 +6,7 @@ import { sumValues } from './transaction-codec.js';
 import { isDataScript } from './transaction-records.js';
 
 const ID_PREFIX = 'tx:';
+const UNLISTED_PRESENCES = ['reserved', 'refused'];
 const NO_LINKS = { replacesTxid: null, replacedByTxid: null, isDoubleSpent: false };
 
 export const getActivityId = (txid) => ID_PREFIX + txid;
@@ -23,7 +24,7 @@ export function* buildActivities({
   const entries = [];
   yield* forEachInSteps(entriesByTxid.values(), (entry) => {
     const concernsWallet = entry.ownInputs.length > 0 || entry.ownOutputs.length > 0;
-    if (concernsWallet && entry.record.presence !== 'reserved') entries.push(entry);
+    if (concernsWallet && !UNLISTED_PRESENCES.includes(entry.record.presence)) entries.push(entry);
   });
   const deadEntries = entries.filter((entry) => !entry.isLive);
   const linksByTxid = yield* linkReplacements(deadEntries, spendersByOutpoint);

@@ -12,9 +12,11 @@ export const getChainKey = ({ addressType, isChange }) => `${addressType}/${isCh
  * The derived addresses of a wallet, by chain and by script. An entry is what `deriveAddresses`
  * returns plus the server's last answer: `status`, `txids`, and `isChecked`, which is false until
  * the first answer and again whenever that answer is known to be out of date.
+ * `unreadableServerUrl` is the server on which its history was too large to read, or else null.
  */
 export function createAddressBook({ accounts, network }) {
   const entriesByScript = new Map();
+  const unreadableScripts = new Set();
   const chains = SCAN_ORDER.flatMap((addressType) =>
     accounts
       .filter((account) => account.addressType === addressType)
@@ -41,8 +43,10 @@ export function createAddressBook({ accounts, network }) {
   function setEntry(entry) {
     const chain = chainsByKey.get(getChainKey(entry));
     chain.entries[entry.index] = entry;
-    if (entry.txids.length > 0) chain.lastUsedIndex = Math.max(chain.lastUsedIndex, entry.index);
+    if (isAddressUsed(entry)) chain.lastUsedIndex = Math.max(chain.lastUsedIndex, entry.index);
     entriesByScript.set(entry.script, entry);
+    if (entry.unreadableServerUrl) unreadableScripts.add(entry.script);
+    else unreadableScripts.delete(entry.script);
   }
 
   /** The entry's permanent fields, and its derivation path. */
@@ -58,12 +62,23 @@ export function createAddressBook({ accounts, network }) {
     describeEntry,
     getChain: (key) => chainsByKey.get(key),
     getByScript: (script) => entriesByScript.get(script),
+    listUnreadableEntries: () =>
+      [...unreadableScripts].map((script) => entriesByScript.get(script)),
   };
 }
 
 export function createAddressEntry(derivedAddress) {
-  return { ...derivedAddress, status: null, txids: [], isChecked: false };
+  return {
+    ...derivedAddress,
+    status: null,
+    txids: [],
+    isChecked: false,
+    unreadableServerUrl: null,
+  };
 }
+
+export const isAddressUsed = (entry) =>
+  entry.txids.length > 0 || Boolean(entry.unreadableServerUrl);
 
 /**
  * Returns the index to hand out next. `isConfirmedByIndex` has a key for each index that was ever

@@ -3,8 +3,8 @@ import { yieldIfDue } from './steps.js';
 const BATCH_SIZE = 20;
 
 /**
- * Deriving the history takes time in proportion to its size. Waiting until it has grown by this
- * share keeps a restore linear, and still shows the first funds at once.
+ * Deriving the history takes time in proportion to its size. Waiting until a scan's finds have
+ * grown by this share keeps a restore linear, and still shows the first find at once.
  */
 const PUBLISH_GROWTH_SHARE = 0.5;
 
@@ -12,14 +12,22 @@ const PUBLISH_GROWTH_SHARE = 0.5;
 export function createAddressScanner({ state, serverChecks }) {
   const { chains } = state.addressBook;
   const checkNumbersByScript = new Map();
+  const countPublished = () => state.getPublishedHistory().entriesByTxid.size;
   let checkCount = 0;
 
   /**
-   * Checks each address for which `isDue(entry)` holds, up to `gapLimit` past the last used one
-   * of its chain. With `onProgress`, what is found is published while the scan runs.
+   * Checks each address for which `isDue(entry)` holds, from `getStartIndex(chain)` up to `gapLimit`
+   * past the last used one. With `onProgress`, what is found is published while the scan runs.
    */
-  async function scanAddresses({ gapLimit, isDue, onProgress, isCancelled = () => false }) {
-    const cursors = new Map(chains.map((chain) => [chain, 0]));
+  async function scanAddresses({
+    gapLimit,
+    isDue,
+    onProgress,
+    getStartIndex = () => 0,
+    isCancelled = () => false,
+  }) {
+    const initialCount = countPublished();
+    const cursors = new Map(chains.map((chain) => [chain, getStartIndex(chain)]));
     const getEndIndex = (chain) => chain.lastUsedIndex + 1 + gapLimit;
     const hasRemainder = (chain) => cursors.get(chain) < getEndIndex(chain);
     const sumOverChains = (getValue) => chains.reduce((sum, chain) => sum + getValue(chain), 0);
@@ -32,7 +40,7 @@ export function createAddressScanner({ state, serverChecks }) {
         await checkBatch(chain, startIndex, endIndex, isDue);
         cursors.set(chain, endIndex);
         if (onProgress) {
-          await publishIfGrown();
+          await publishIfGrown(initialCount);
           onProgress({
             checkedAddressCount: sumOverChains((item) => cursors.get(item)),
             totalAddressCount: sumOverChains(getEndIndex),
@@ -53,8 +61,8 @@ export function createAddressScanner({ state, serverChecks }) {
     }
   }
 
-  async function publishIfGrown() {
-    const publishedCount = state.getPublishedHistory().entriesByTxid.size;
+  async function publishIfGrown(initialCount) {
+    const publishedCount = countPublished() - initialCount;
     const deferredCount = state.getDeferredChangeCount();
     if (deferredCount > publishedCount * PUBLISH_GROWTH_SHARE) await state.getHistory();
   }

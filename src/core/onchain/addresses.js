@@ -27,7 +27,8 @@ const MAX_ADDRESS_COUNT = 100_000;
  * Returns `addressCount` addresses of one chain of an account, from `startIndex`, each as
  * `{ address, script, publicKey, addressType, isChange, index }`.
  */
-export function deriveAddresses({ startIndex, addressCount, ...chainOptions }) {
+export function deriveAddresses(options) {
+  const { startIndex, addressCount, ...chainOptions } = options ?? {};
   return runToCompletion(createAddressChain(chainOptions).deriveInSteps(startIndex, addressCount));
 }
 
@@ -36,9 +37,15 @@ export function deriveAddresses({ startIndex, addressCount, ...chainOptions }) {
  * parent point once and shares one field inversion among a batch of children. It multiplies in
  * variable time, which is safe because every input comes from the extended public key.
  */
-export function createAddressChain({ accountXpub, addressType, network, isChange }) {
+export function createAddressChain({ accountXpub, addressType, network, isChange = false }) {
   if (!ADDRESS_TYPES.includes(addressType)) {
     throw new WalletError('ADDRESS_TYPE_UNKNOWN', `addressType ${addressType} is not supported`);
+  }
+  if (typeof isChange !== 'boolean') {
+    throw new WalletError(
+      'ADDRESS_INDEX_INVALID',
+      `isChange is a ${typeof isChange}, not a boolean`,
+    );
   }
   const accountKey = parseAccountXpub(accountXpub, network);
   const accountNode = createNode(Point.fromBytes(accountKey.publicKey), accountKey.chainCode);
@@ -63,7 +70,7 @@ export function createAddressChain({ accountXpub, addressType, network, isChange
         script,
         publicKey: bytesToHex(encodePoint(publicKeys[offset])),
         addressType,
-        isChange: Boolean(isChange),
+        isChange,
         index: startIndex + offset,
       });
       yield;
@@ -83,7 +90,7 @@ export function getRedeemScript(publicKey) {
  * Returns BIP32's HMAC as a function of the index: 32 bytes of tweak, then the child's
  * chain code. What the children have in common is hashed once.
  */
-export function createChildHasher(keyData, chainCode) {
+function createChildHasher(keyData, chainCode) {
   const hasher = hmac.create(sha512, chainCode).update(keyData);
   return function hashChild(index) {
     const indexBytes = new Uint8Array(4);

@@ -62,12 +62,18 @@ for (const [description, overrides, code] of [
   ['text that is no key', { accountXpub: 'xpub' }, 'XPUB_INVALID'],
   ['an unknown address type', { addressType: 'p2pk' }, 'ADDRESS_TYPE_UNKNOWN'],
   ['a hardened index', { startIndex: 2 ** 31 }, 'ADDRESS_INDEX_INVALID'],
+  ['an isChange that is not a boolean', { isChange: 'false' }, 'ADDRESS_INDEX_INVALID'],
   ['a negative count', { addressCount: -1 }, 'ADDRESS_INDEX_INVALID'],
 ]) {
   test(`deriveAddresses refuses ${description}`, () => {
     assert.throws(() => deriveAddresses({ ...validOptions, ...overrides }), { code });
   });
 }
+
+test('deriveAddresses refuses a call without options with a WalletError', () => {
+  assert.throws(() => deriveAddresses(), { name: 'WalletError' });
+  assert.throws(() => deriveAddresses(null), { name: 'WalletError' });
+});
 
 test('an address of another network is refused with the name of that network', () => {
   assert.throws(() => getAddressScript(TESTNET_ADDRESS, 'mainnet'), {

@@ -143,9 +143,8 @@ export function createBoostPlanner(context) {
         .filter((txid) => history.activitiesByTxid.has(txid))
         .map(getActivityId),
     };
-    const kind = 'replacement';
     return assemblePlan(context, {
-      kind,
+      kind: 'replacement',
       selection,
       outputs,
       changeAddress,
@@ -189,12 +188,10 @@ export function createBoostPlanner(context) {
       additionalFeeSat: selection.feeSat,
       addedInputCount: selection.inputs.length - 1,
     };
-    const { outputs } = target;
-    const kind = 'cpfp';
     return assemblePlan(context, {
-      kind,
+      kind: 'cpfp',
       selection,
-      outputs,
+      outputs: [],
       changeAddress,
       feeRateSatVb,
       details,

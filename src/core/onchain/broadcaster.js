@@ -9,7 +9,7 @@ const IN_MEMPOOL = { height: null };
  * Stores signed transactions and sends them. A transaction is on disk before its first byte leaves
  * the phone, and every later attempt sends the stored bytes.
  */
-export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCurrent }) {
+export function createBroadcaster({ state, store, storage, chain, clock, assertPlanIsCurrent }) {
   const attemptsByTxid = new Map();
   const getRecord = (txid) => state.getRecords().get(txid);
 
@@ -24,11 +24,11 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
     return attemptsByTxid.get(txid);
   }
 
-  /** Resolves with whether the transaction is new to the wallet. */
+  /** Resolves with whether this is a first attempt, which one after a refusal also is. */
   async function storeSigned({ txid, hex, plan }, presence) {
     let isNew = false;
     await state.commit((history) => {
-      if (getRecord(txid)) return null;
+      if (getRecord(txid) && getRecord(txid).presence !== 'refused') return null;
       assertPlanIsCurrent(plan, history);
       isNew = true;
       const kind = plan.replacesTxid ? getRecord(plan.replacesTxid).local?.kind : plan.kind;
@@ -80,7 +80,9 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
       );
     }
     if (outcome.rejection) {
-      await resolveUnsent(txid, (record) => getRejectionChanges(record, isFirstAttempt));
+      await resolveUnsent(txid, (record) => ({
+        records: [{ ...record, presence: getRejectedPresence(record, isFirstAttempt) }],
+      }));
       throw outcome.rejection;
     }
     await resolveUnsent(txid, (record) => ({
@@ -90,6 +92,11 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
       // 'unsent', which the next sync corrects.
     });
     return result;
+  }
+
+  function hasHeldInput({ inputs }) {
+    const { utxos } = store.getState();
+    return utxos.some((utxo) => (utxo.frozen || utxo.isLocked) && inputs.includes(utxo.outpoint));
   }
 
   /** Sends a stored transaction again, unless it or a replacement of it is already out. */
@@ -108,6 +115,9 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
       if (deliveredTxid !== null || (entry.isLive && record.presence === 'unsent')) return null;
       if (record.inputs.some((outpoint) => history.spendersByOutpoint.has(outpoint))) {
         throw new WalletError('PLAN_STALE', `an input of txid ${txid} has been spent`);
+      }
+      if (record.presence === 'missing' && hasHeldInput(record)) {
+        throw new WalletError('PLAN_STALE', `an input of txid ${txid} is frozen or locked`);
       }
       return { records: [{ ...record, presence: 'unsent', revision: state.getNextRevision() }] };
     });
@@ -173,7 +183,7 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
 
   return {
     broadcastSigned,
-    retryBroadcast: (txid) => runOnce(txid, () => sendStored(txid)),
+    broadcastReserved: (txid) => runOnce(txid, () => sendStored(txid)),
     async reserveSigned(signed) {
       await storeSigned(signed, 'reserved');
     },
@@ -183,10 +193,10 @@ export function createBroadcaster({ state, storage, chain, clock, assertPlanIsCu
   };
 }
 
-function getRejectionChanges(record, isFirstAttempt) {
+/** A rejected transaction stays stored, because the server has its bytes and can still relay it. */
+function getRejectedPresence(record, isFirstAttempt) {
   // The channel still waits for this txid, so its coins stay set aside.
-  if (record.local.kind === 'funding') return { records: [{ ...record, presence: 'reserved' }] };
+  if (record.local.kind === 'funding') return 'reserved';
   // The user is looking at the error, and nothing has happened that belongs in the history.
-  if (isFirstAttempt) return { removedTxids: [record.txid] };
-  return { records: [{ ...record, presence: 'missing' }] };
+  return isFirstAttempt ? 'refused' : 'missing';
 }

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
-import { startRegtestWallet } from '../../../dev/fixtures/regtest-wallet.js';
+import {
+  OTHER_RECIPIENT_ADDRESS,
+  startRegtestWallet,
+} from '../../../dev/fixtures/regtest-wallet.js';
 
 async function signPayment() {
   const fixture = await startRegtestWallet({ coinAmountsSat: [50_000, 40_000] });
@@ -85,7 +88,7 @@ test('a stale plan is not given to the signer', async () => {
   await assert.rejects(wallet.signPlan(stalePlan, signer), { code: 'PLAN_STALE' });
 });
 
-test('a refused broadcast leaves no trace, and Retry sends the same bytes', async () => {
+test('a refused broadcast leaves no activity, and Retry sends the same bytes', async () => {
   const { wallet, signed, client, regtestChain, getState } = await signPayment();
   client.faults.rejectNextBroadcast = 'min relay fee not met';
   await assert.rejects(wallet.broadcastSigned(signed), { code: 'BROADCAST_REJECTED' });
@@ -117,7 +120,7 @@ test('Retry after a lost response and a restart makes no second transaction', as
   const { signed, restart, regtestChain } = await broadcastWithLostResponse();
   const { wallet, getState } = await restart();
 
-  await wallet.retryBroadcast(signed.txid);
+  await wallet.broadcastSigned(signed);
 
   assert.deepEqual(regtestChain.getMempoolTxids(), [signed.txid]);
   assert.equal(getState().activities.filter((item) => item.direction === 'out').length, 1);
@@ -158,4 +161,77 @@ test('a payment that never left and is then refused shows as failed', async () =
 
   assert.equal(getActivity(signed.txid).status, 'failed');
   assert.equal(getState().spendableSat, 90_000);
+});
+
+test('Retry of a failed payment does not spend a coin that a funding has reserved since', async () => {
+  const { wallet, signed, client, signPlan } = await broadcastOffline();
+  client.faults.rejectNextBroadcast = 'mempool full';
+  await wallet.sync();
+  const funding = await wallet.planFunding({ amountSat: 30_000, feeRateSatVb: 2 });
+  await wallet.reserveSigned(await signPlan(funding));
+
+  await assert.rejects(wallet.broadcastSigned(signed), { code: 'PLAN_STALE' });
+});
+
+describe('a refused payment, which the server can still relay', () => {
+  async function refusePayment() {
+    const fixture = await signPayment();
+    fixture.client.faults.rejectNextBroadcast = 'min relay fee not met';
+    await assert.rejects(fixture.wallet.broadcastSigned(fixture.signed));
+    return fixture;
+  }
+
+  const listInputValues = (plan) => plan.inputs.map((input) => input.valueSat);
+  const repeat = { amountSat: 10_000, autopilotStrategy: 'smallest' };
+
+  test('shares a coin with a repeated payment, also after a restart', async () => {
+    const { planSend } = await (await refusePayment()).restart();
+
+    assert.deepEqual(listInputValues(await planSend(repeat)), [50_000]);
+  });
+
+  test('cannot be repeated from other picked coins', async () => {
+    const { planSend, findUtxo } = await refusePayment();
+    const selectedOutpoints = [findUtxo(40_000).outpoint];
+
+    await assert.rejects(planSend({ amountSat: 10_000, selectedOutpoints }), {
+      code: 'COIN_REQUIRED',
+      details: { valueSat: 50_000 },
+    });
+  });
+
+  test('can be repeated from a pick that includes its coin', async () => {
+    const { planSend, findUtxo } = await refusePayment();
+    const selectedOutpoints = [findUtxo(50_000).outpoint];
+
+    const plan = await planSend({ amountSat: 10_000, selectedOutpoints });
+
+    assert.deepEqual(listInputValues(plan), [50_000]);
+  });
+
+  test('does not constrain a payment to another address', async () => {
+    const { planSend } = await refusePayment();
+
+    const plan = await planSend({ ...repeat, recipientAddress: OTHER_RECIPIENT_ADDRESS });
+
+    assert.deepEqual(listInputValues(plan), [40_000]);
+  });
+
+  test('shows as pending once it is relayed', async () => {
+    const { wallet, signed, regtestChain, getActivity } = await refusePayment();
+    regtestChain.submitTransaction(signed.hex);
+
+    await wallet.sync();
+
+    assert.equal(getActivity(signed.txid).status, 'pending');
+  });
+
+  test('leaves no activity when it is refused again', async () => {
+    const { wallet, signed, client, getActivity } = await refusePayment();
+    client.faults.rejectNextBroadcast = 'min relay fee not met';
+
+    await assert.rejects(wallet.broadcastSigned(signed), { code: 'BROADCAST_REJECTED' });
+
+    assert.equal(getActivity(signed.txid), undefined);
+  });
 });

@@ -8,7 +8,7 @@ import {
   getFeeSat,
   getInputFeeSat,
 } from './fees.js';
-import { sumValues } from './transaction-codec.js';
+import { formatOutpoint, sumValues } from './transaction-codec.js';
 
 // A `target` is what the coins have to pay for:
 //   outputs             [{ script, valueSat }], without change
@@ -28,15 +28,16 @@ const COMPARATORS = {
  * Returns `{ inputs, feeSat, changeSat, vsize }` for paying one recipient. With an
  * `autopilotStrategy` of null the user has picked `utxos`, and every unfrozen one is spent.
  */
-export function selectCoins({
-  utxos,
-  amountSat,
-  feeRateSatVb,
-  autopilotStrategy,
-  recipientAddress,
-  changeAddressType,
-  network,
-}) {
+export function selectCoins(options) {
+  const {
+    utxos,
+    amountSat,
+    feeRateSatVb,
+    autopilotStrategy,
+    recipientAddress,
+    changeAddressType,
+    network,
+  } = options ?? {};
   assertFeeRate(feeRateSatVb);
   assertAmount(amountSat);
   if (!ADDRESS_TYPES.includes(changeAddressType)) {
@@ -45,9 +46,7 @@ export function selectCoins({
       `changeAddressType ${changeAddressType} is unknown`,
     );
   }
-  if (!Array.isArray(utxos) || !utxos.every(isWellFormedUtxo)) {
-    throw new WalletError('UTXO_INVALID', 'utxos are not all coins with a valueSat and an address');
-  }
+  assertUtxos(utxos);
   const outputs = [{ script: getAddressScript(recipientAddress, network), valueSat: amountSat }];
   const target = { outputs, changeAddressType, feeRateSatVb };
   if (autopilotStrategy === null) {
@@ -180,13 +179,29 @@ function createSelection(target, initialUtxos) {
   };
 }
 
+function assertUtxos(utxos) {
+  if (!Array.isArray(utxos) || !utxos.every(isWellFormedUtxo)) {
+    throw new WalletError('UTXO_INVALID', 'utxos lack a valid valueSat, confirmations or address');
+  }
+  const outpoints = utxos.filter((utxo) => utxo.txid !== undefined).map(formatOutpoint);
+  if (new Set(outpoints).size !== outpoints.length) {
+    throw new WalletError('UTXO_INVALID', 'utxos contain the same txid and vout twice');
+  }
+}
+
 function isWellFormedUtxo(utxo) {
-  return Number.isInteger(utxo?.valueSat) && utxo.valueSat >= 0 && typeof utxo.address === 'string';
+  return (
+    [utxo?.valueSat, utxo?.confirmations].every((value) => Number.isInteger(value) && value >= 0) &&
+    utxo.valueSat <= MAX_AMOUNT_SAT &&
+    typeof utxo.address === 'string' &&
+    getInputType(utxo) !== null
+  );
 }
 
 /** A coin's address is the wallet's own, so its prefix tells the type with no decoding. */
 function getInputType({ address }) {
-  if (address[0] === '3' || address[0] === '2') return 'p2sh-p2wpkh';
-  if (address[0] !== 'b') return 'p2pkh';
-  return address[address.indexOf('1') + 1] === 'p' ? 'p2tr' : 'p2wpkh';
+  if (/^bc(rt)?1q/i.test(address)) return 'p2wpkh';
+  if (/^bc(rt)?1p/i.test(address)) return 'p2tr';
+  if (/^[23]/.test(address)) return 'p2sh-p2wpkh';
+  return /^[1mn]/.test(address) ? 'p2pkh' : null;
 }

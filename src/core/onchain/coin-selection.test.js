@@ -111,3 +111,29 @@ test('an unknown strategy is refused', () => {
 test('a coin without a whole value is refused', () => {
   assert.throws(() => select([NaN], 1000, 'largest'), { code: 'UTXO_INVALID' });
 });
+
+for (const [description, coins] of [
+  ['a coin of more than all bitcoin', [2.2e15]],
+  ['a coin without confirmations', [{ valueSat: 10_000, confirmations: undefined }]],
+  ['a coin whose address has no known type', [{ valueSat: 10_000, address: 'address' }]],
+  ['a coin that is listed twice', new Array(2).fill({ valueSat: 10_000, vout: 0 })],
+]) {
+  test(`${description} is refused`, () => {
+    assert.throws(() => select(coins, 1000, 'largest'), { code: 'UTXO_INVALID' });
+  });
+}
+
+test('a coin costs the same whatever the case of its address', () => {
+  const coin = { valueSat: 10_000, address: RECIPIENT_ADDRESS.toUpperCase() };
+  assert.equal(select([coin], 1000, 'largest').feeSat, 141);
+});
+
+test('a rate with many decimals is neither rounded down nor up', () => {
+  const getFee = (feeRateSatVb) => select([10_000], 1000, 'largest', feeRateSatVb).feeSat;
+  assert.deepEqual([1.0000004, 8 / 3].map(getFee), [142, 376]);
+});
+
+test('a call without options is refused with a WalletError', () => {
+  assert.throws(() => selectCoins(), { name: 'WalletError' });
+  assert.throws(() => selectCoins(null), { name: 'WalletError' });
+});

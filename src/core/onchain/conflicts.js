@@ -15,7 +15,8 @@ export function* resolveConflicts(records) {
 
   // Nearly every record is confirmed and has no rival, and is settled by this one loop.
   yield* forEachInSteps(records, (record) => {
-    if (record.presence === 'missing') missingTxids.add(record.txid);
+    if (record.presence === 'missing' || record.presence === 'refused')
+      missingTxids.add(record.txid);
     else if (record.presence === 'confirmed') claimOrContend(record);
     else if (record.presence !== 'reserved') contenders.add(record);
   });

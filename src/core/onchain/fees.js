@@ -4,8 +4,8 @@ export const MIN_FEE_RATE_SAT_VB = 1;
 export const MAX_FEE_RATE_SAT_VB = 500;
 export const DUST_LIMIT_SAT = 546;
 
-// Rates are multiplied as integers: in floating point, 110 × 1.1 rounds up to 122.
-const FEE_RATE_SCALE = 1_000_000;
+// In floating point, 110 × 1.1 is 121.00000000000001, which must not round up to 122.
+const FLOAT_TOLERANCE_SAT = 1e-7;
 
 // An ECDSA signature counts as 72 bytes, the longest with a low S value and its sighash byte, so
 // a signed transaction is never larger than its estimate.
@@ -28,7 +28,7 @@ export function assertFeeRate(feeRateSatVb, minFeeRateSatVb = MIN_FEE_RATE_SAT_V
 
 /** `vsize` × `feeRateSatVb`, rounded up to a whole satoshi. */
 export function getFeeSat(vsize, feeRateSatVb) {
-  return Math.ceil((vsize * Math.round(feeRateSatVb * FEE_RATE_SCALE)) / FEE_RATE_SCALE);
+  return Math.ceil(vsize * feeRateSatVb - FLOAT_TOLERANCE_SAT);
 }
 
 /** The rate to show for a fee, rounded down to two decimals. */

@@ -33,6 +33,9 @@ export function* buildHistory({ walletId, network, recordsByTxid, addressBook, p
       isConfirmedByIndex.set(owner.index, isConfirmed || isConfirmedByIndex.get(owner.index));
     }
   });
+  for (const entry of addressBook.listUnreadableEntries()) {
+    usageByChainKey.get(getChainKey(entry)).set(entry.index, true);
+  }
 
   const graph = { entriesByTxid, spendersByOutpoint };
   const coins = yield* collectCoins(graph, reservedRecords);

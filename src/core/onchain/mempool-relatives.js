@@ -1,7 +1,11 @@
+import { catchHistoryTooLarge } from '../chain/history-limit.js';
 import { WalletError } from '../errors.js';
 import { yieldIfDue } from './steps.js';
 import { decodeTransaction, formatOutpoint, sumValues } from './transaction-codec.js';
 import { isDataScript } from './transaction-records.js';
+
+// Electrum answers from the history of a stranger's script. Where that is too large, the relative
+// is left out: the boost can then pay too little, which is better than no boost.
 
 /** BIP125 lets one replacement evict at most this many transactions. */
 const MAX_EVICTED_COUNT = 100;
@@ -42,8 +46,8 @@ export async function fetchPackage(client, txid) {
     members.push({ vsize, feeSat });
     const parents = [...new Map(spentOutputs.map((output) => [output.txid, output])).values()];
     const statuses = await Promise.all(
-      parents.map((parent) =>
-        client.getTransactionStatus({ txid: parent.txid, script: parent.script }),
+      parents.map(({ txid: parentTxid, script }) =>
+        catchHistoryTooLarge(client.getTransactionStatus({ txid: parentTxid, script }), null),
       ),
     );
     parents.forEach((parent, index) => {
@@ -65,7 +69,8 @@ export async function fetchDescendants({ client, history, addressBook, record })
     const knownSpender = history.spendersByOutpoint.get(formatOutpoint({ txid, vout }));
     if (knownSpender) return knownSpender.txid;
     if (isDataScript(script) || addressBook.getByScript(script)) return null;
-    return (await client.getOutputSpend({ txid, vout, script }))?.txid ?? null;
+    const spend = await catchHistoryTooLarge(client.getOutputSpend({ txid, vout, script }), null);
+    return spend?.txid ?? null;
   }
 
   async function describeDescendant(txid) {

@@ -21,6 +21,7 @@ const INITIAL_VIEW = {
   activities: [],
   receiveAddresses: {},
   reservedTxids: [],
+  unreadableAddressCount: 0,
   tipHeight: null,
   isHistoryLoaded: false,
   isSyncing: false,
@@ -137,7 +138,6 @@ export function createOnchainWallet({ record, services, chain, labels, settings 
     ...createBoostPlanner(context),
     signPlan: signPlanOnce,
     ...broadcaster,
-    broadcastReserved: broadcaster.retryBroadcast,
     listTransactions,
     getTransactionHex: storage.readTransactionHex,
     // These three answer at once, for the history that `store` shows.

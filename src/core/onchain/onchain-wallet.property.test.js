@@ -12,11 +12,7 @@ import {
 } from '../../../dev/fixtures/regtest-wallet.js';
 import { createRegtestChain } from '../../../dev/regtest/chain.js';
 import { createInProcessChainClient } from '../../../dev/regtest/in-process-client.js';
-import {
-  createInProcessElectrumServer,
-  IN_PROCESS_FINGERPRINT,
-} from '../../../dev/regtest/in-process-socket.js';
-import { createElectrumClient } from '../chain/electrum-client.js';
+import { createInProcessElectrumClient } from '../../../dev/regtest/in-process-socket.js';
 import { AUTOPILOT_STRATEGIES } from '../constants.js';
 import { hasErrorCode } from '../errors.js';
 import { sumValues } from './transaction-codec.js';
@@ -35,13 +31,7 @@ const ownScripts = ADDRESS_TYPES.flatMap((addressType) =>
 
 const CLIENT_FACTORIES = {
   Esplora: createInProcessChainClient,
-  Electrum: (regtestChain) =>
-    createElectrumClient({
-      host: 'electrum.invalid',
-      port: 50002,
-      certificateFingerprint: IN_PROCESS_FINGERPRINT,
-      openTlsSocket: createInProcessElectrumServer(regtestChain).openTlsSocket,
-    }),
+  Electrum: createInProcessElectrumClient,
 };
 
 const pickItem = (items, { choice }) => items[choice % items.length];

@@ -1,9 +1,9 @@
+import { numberToBytesBE } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha512 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { HARDENED_OFFSET } from '@scure/bip32';
 
-import { createChildHasher } from './addresses.js';
 import { getPublicKey, Point } from './curve.js';
 
 const { Fn } = Point;
@@ -35,12 +35,11 @@ export function createKeyTree(seed) {
   /** BIP32's CKDpriv. */
   function deriveChild(parentPath, index, isHardened) {
     const parent = getNode(parentPath);
-    const keyData = isHardened
-      ? concatBytes(Uint8Array.of(0), parent.secretKey)
-      : getNodePublicKey(parentPath);
-    const hashChild = createChildHasher(keyData, parent.chainCode);
-    const child = splitDigest(hashChild(isHardened ? index + HARDENED_OFFSET : index));
-    if (isHardened) keyData.fill(0);
+    const message = isHardened
+      ? concatBytes(Uint8Array.of(0), parent.secretKey, numberToBytesBE(index + HARDENED_OFFSET, 4))
+      : concatBytes(getNodePublicKey(parentPath), numberToBytesBE(index, 4));
+    const child = splitDigest(hmac(sha512, parent.chainCode, message));
+    message.fill(0);
     const scalar = Fn.add(Fn.fromBytes(parent.secretKey), Fn.fromBytes(child.secretKey));
     child.secretKey.fill(0);
     return { secretKey: Fn.toBytes(scalar), chainCode: child.chainCode };

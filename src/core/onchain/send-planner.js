@@ -1,5 +1,4 @@
 import { hasErrorCode, WalletError } from '../errors.js';
-import { getPrimaryOutput } from './activities.js';
 import { getAddressScript } from './address-encoding.js';
 import {
   assertAmount,
@@ -10,11 +9,16 @@ import {
 } from './coin-selection.js';
 import { assertFeeRate, DUST_LIMIT_SAT } from './fees.js';
 import { assemblePlan } from './plans.js';
+import {
+  assertConflictsWithPayments,
+  findReplayablePayments,
+  selectConflictingUtxos,
+} from './repeated-payments.js';
 import { sumValues } from './transaction-codec.js';
 import { isDataScript } from './transaction-records.js';
 
 /** The change that a Max funding keeps, so that child-pays-for-parent has a coin to spend. */
-export const FUNDING_CHANGE_RESERVE_SAT = 2000;
+const FUNDING_CHANGE_RESERVE_SAT = 2000;
 
 /** Has the size of a channel's P2WSH output, which is not known before the peer has answered. */
 const PLACEHOLDER_FUNDING_SCRIPT = `0020${'00'.repeat(32)}`;
@@ -60,9 +64,14 @@ export function createSendPlanner(context) {
       minChangeSat: request.minChangeSat,
       feeRateSatVb,
     };
+    const replayablePayments = findReplayablePayments(history, script);
     const coins = request.selectedOutpoints
       ? { requiredUtxos: getSelectedUtxos(utxos, request) }
-      : getAutopilotCoins(utxos, request, history);
+      : getAutopilotCoins(utxos, request, replayablePayments);
+    assertConflictsWithPayments(replayablePayments, {
+      requiredUtxos: coins.requiredUtxos,
+      selectableUtxos: utxos.filter((utxo) => isSelectable(utxo, request)),
+    });
     if (isMax) outputs[0].valueSat += Math.max(0, getSurplusSat(target, coins.requiredUtxos));
 
     try {
@@ -79,10 +88,10 @@ export function createSendPlanner(context) {
     }
   }
 
-  function getAutopilotCoins(utxos, request, history) {
-    const { script, isMax, feeRateSatVb, isEligible } = request;
+  function getAutopilotCoins(utxos, request, replayablePayments) {
+    const { isMax, feeRateSatVb, isEligible } = request;
     const spendableUtxos = utxos.filter((utxo) => isAutopilotUtxo(utxo) && isEligible(utxo));
-    const requiredUtxos = findDroppedPaymentUtxos(history, script, spendableUtxos);
+    const requiredUtxos = selectConflictingUtxos(replayablePayments, spendableUtxos);
     const candidateUtxos = spendableUtxos.filter((utxo) => !requiredUtxos.includes(utxo));
     if (isMax) {
       const economicalUtxos = candidateUtxos.filter((utxo) => isEconomical(utxo, feeRateSatVb));
@@ -96,32 +105,20 @@ export function createSendPlanner(context) {
   return { planSend, planFunding };
 }
 
-function getSelectedUtxos(utxos, { selectedOutpoints, isEligible }) {
+function isSelectable(utxo, { isEligible }) {
+  return !utxo.frozen && !utxo.isLocked && isEligible(utxo);
+}
+
+function getSelectedUtxos(utxos, request) {
   const utxosByOutpoint = new Map(utxos.map((utxo) => [utxo.outpoint, utxo]));
-  return [...new Set(selectedOutpoints)].map((outpoint) => {
+  return [...new Set(request.selectedOutpoints)].map((outpoint) => {
     const utxo = utxosByOutpoint.get(outpoint);
     if (utxo?.frozen) throw new WalletError('COIN_FROZEN', `outpoint ${outpoint} is frozen`);
-    if (!utxo || utxo.isLocked || !isEligible(utxo)) {
+    if (!utxo || !isSelectable(utxo, request)) {
       throw new WalletError('COIN_UNAVAILABLE', `outpoint ${outpoint} is not a spendable coin`);
     }
     return utxo;
   });
-}
-
-/**
- * A dropped payment is still valid, and anyone who kept it can broadcast it. A new payment to the
- * same script therefore spends one of its coins, so that only one of the two can confirm.
- */
-function findDroppedPaymentUtxos(history, script, spendableUtxos) {
-  const conflictingUtxos = new Set();
-  for (const { direction, failureReason, txidOrHash } of history.activities) {
-    if (failureReason !== 'dropped' || direction !== 'out') continue;
-    const entry = history.entriesByTxid.get(txidOrHash);
-    if (getPrimaryOutput(entry).script !== script) continue;
-    const utxo = spendableUtxos.find(({ outpoint }) => entry.record.inputs.includes(outpoint));
-    if (utxo) conflictingUtxos.add(utxo);
-  }
-  return [...conflictingUtxos];
 }
 
 function assertOutput({ script, valueSat }) {

@@ -1,5 +1,7 @@
+import { catchHistoryTooLarge, UNREADABLE_STATUS } from '../chain/history-limit.js';
 import { assertServerIsCurrent } from '../chain/server-check.js';
 import { createSerialQueue } from '../scheduling.js';
+import { isAddressUsed } from './address-book.js';
 import { forEachInSteps, runInSlices } from './steps.js';
 import {
   applyServerStatus,
@@ -10,6 +12,8 @@ import {
 
 /** After a reorganisation, transactions within this many blocks of the old tip are re-checked. */
 const REORGANIZATION_DEPTH = 100;
+/** These are re-checked at every new block, because a server's index can lag behind its tip. */
+const RECENT_BLOCK_DEPTH = 6;
 const CONCURRENT_REQUEST_COUNT = 20;
 
 /**
@@ -45,52 +49,70 @@ export function createServerChecks({ state, chain, clock, settings }) {
   async function getSettledHeight(tip) {
     const previousTip = state.getCheckpoint().tip;
     if (previousTip === null) return 0;
+    if (tip.hash === previousTip.hash) return tip.height;
     const isAncestor =
-      tip.hash === previousTip.hash ||
-      (tip.height > previousTip.height &&
-        (await chain.client.getBlockHash(previousTip.height)) === previousTip.hash);
-    if (isAncestor) return previousTip.height;
-    return Math.max(0, Math.min(tip.height, previousTip.height) - REORGANIZATION_DEPTH);
+      tip.height > previousTip.height &&
+      (await chain.client.getBlockHash(previousTip.height)) === previousTip.hash;
+    const depth = isAncestor ? RECENT_BLOCK_DEPTH : REORGANIZATION_DEPTH;
+    return Math.max(0, Math.min(tip.height, previousTip.height) - depth);
   }
 
+  /**
+   * A server can keep the transactions of a stale block and call them unconfirmed, although no
+   * mempool has them. So one that has lost its block counts only while its script lists it.
+   */
+  async function fetchStatus({ txid, watchScript: script, presence }) {
+    const status = await chain.client.getTransactionStatus({ txid, script });
+    if (presence !== 'confirmed' || status?.height !== null) return status;
+    const items = await chain.client.getScriptHistory(script);
+    return items.find((item) => item.txid === txid) ?? null;
+  }
+
+  /** Leaves out a transaction whose status depends on an unreadable history. */
   async function fetchStatuses(records) {
     const statusesByTxid = new Map();
     for (let offset = 0; offset < records.length; offset += CONCURRENT_REQUEST_COUNT) {
       state.assertRunning();
       const batch = records.slice(offset, offset + CONCURRENT_REQUEST_COUNT);
       const statuses = await Promise.all(
-        batch.map(({ txid, watchScript: script }) =>
-          chain.client.getTransactionStatus({ txid, script }),
-        ),
+        batch.map((record) => catchHistoryTooLarge(fetchStatus(record), UNREADABLE_STATUS)),
       );
-      batch.forEach((record, index) => statusesByTxid.set(record.txid, statuses[index]));
+      batch.forEach((record, index) => {
+        if (statuses[index] !== UNREADABLE_STATUS) statusesByTxid.set(record.txid, statuses[index]);
+      });
     }
     return statusesByTxid;
+  }
+
+  /** Resolves with the history of `entry`, or with null when that is too large to read. */
+  async function fetchHistory(entry) {
+    if (entry.status === UNREADABLE_STATUS) return null;
+    // ElectrumX also notifies a null status when a history outgrows its limit.
+    if (entry.status === null && !isAddressUsed(entry)) return [];
+    return catchHistoryTooLarge(chain.client.getScriptHistory(entry.script), null);
   }
 
   /** Compares the status of each address with the stored one, and fetches what has changed. */
   async function checkAddresses(entries) {
     state.assertRunning();
+    const { serverUrl } = settings.store.getState();
     const statuses = await chain.client.getScriptStatuses(entries.map((entry) => entry.script));
     const changedEntries = entries.flatMap((entry, index) =>
-      isUpToDate(entry, statuses[index])
+      isUpToDate(entry, statuses[index], serverUrl)
         ? []
         : { ...entry, status: statuses[index], isChecked: true },
     );
     if (changedEntries.length === 0) return;
 
-    const histories = await Promise.all(
-      changedEntries.map(({ script, status }) =>
-        status === null ? [] : chain.client.getScriptHistory(script),
-      ),
-    );
+    const histories = await Promise.all(changedEntries.map(fetchHistory));
     const listedByTxid = new Map();
     histories.forEach((items, index) => {
       const { script } = changedEntries[index];
-      for (const item of items) listedByTxid.set(item.txid, { ...item, script });
+      for (const item of items ?? []) listedByTxid.set(item.txid, { ...item, script });
     });
     // A history can be cut short, so a transaction's absence from it is confirmed separately.
-    const unlistedRecords = [...new Set(changedEntries.flatMap((entry) => entry.txids))]
+    const readableEntries = changedEntries.filter((_entry, index) => histories[index] !== null);
+    const unlistedRecords = [...new Set(readableEntries.flatMap((entry) => entry.txids))]
       .filter((txid) => !listedByTxid.has(txid))
       .map((txid) => state.getRecords().get(txid))
       .filter((record) => record && isOnServer(record));
@@ -105,12 +127,15 @@ export function createServerChecks({ state, chain, clock, settings }) {
       hexByTxid,
       addresses: changedEntries.map((entry, index) => ({
         ...entry,
-        txids: histories[index].map((item) => item.txid),
+        txids: histories[index]?.map((item) => item.txid) ?? entry.txids,
+        unreadableServerUrl: histories[index] === null ? serverUrl : null,
       })),
     }));
   }
 
-  function isUpToDate({ isChecked, status, txids }, serverStatus) {
+  function isUpToDate({ isChecked, status, txids, unreadableServerUrl }, serverStatus, serverUrl) {
+    // Another server can have a higher limit.
+    if (unreadableServerUrl && unreadableServerUrl !== serverUrl) return false;
     const records = state.getRecords();
     return isChecked && status === serverStatus && txids.every((txid) => records.has(txid));
   }

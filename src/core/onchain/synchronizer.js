@@ -3,7 +3,7 @@ import { GAP_LIMIT, getChainKey } from './address-book.js';
 import { createAddressScanner } from './address-scanner.js';
 import { createServerChecks } from './server-checks.js';
 
-export const SEARCH_GAP_LIMIT = 1000;
+const SEARCH_GAP_LIMIT = 1000;
 
 /** On a server without subscriptions, each address is polled once in this many refreshes. */
 const ROTATION_LENGTH = 5;
@@ -20,7 +20,7 @@ export const INITIAL_SEARCH = { ...INITIAL_SCAN, foundTransactionCount: 0 };
  * never delays the news of a payment.
  */
 export function createSynchronizer({ resendTransactions, ...context }) {
-  const { state, store, chain, clock } = context;
+  const { state, store, chain, clock, settings } = context;
   const serverChecks = createServerChecks(context);
   const scanner = createAddressScanner({ state, serverChecks });
   const priorityPass = createCoalescedTask(runPriorityPass);
@@ -85,12 +85,14 @@ export function createSynchronizer({ resendTransactions, ...context }) {
 
   async function sync({ isFull = false } = {}) {
     const isFresh = scanner.trackChecks();
+    // The previous server can have hidden or invented a payment to any address.
+    const isNewServer = settings.store.getState().serverUrl !== state.getCheckpoint().serverUrl;
     syncCount += 1;
     store.setState({ isSyncing: true });
     let errorCode = null;
     try {
       await priorityPass.run();
-      rotationRequests.push({ isFull, isFresh });
+      rotationRequests.push({ isFull: isFull || isNewServer, isFresh });
       await rotationPass.run();
     } catch (error) {
       errorCode = getErrorCode(error);
@@ -117,6 +119,8 @@ export function createSynchronizer({ resendTransactions, ...context }) {
       const baseCount = countActivities() - store.getState().search.foundTransactionCount;
       const getFindings = () => ({ foundTransactionCount: countActivities() - baseCount });
       await scanAndPublish({
+        // The addresses before this index belong to the routine refresh.
+        getStartIndex: (addressChain) => addressChain.lastUsedIndex + 1 + GAP_LIMIT,
         gapLimit: SEARCH_GAP_LIMIT,
         isDue: (entry) => !isDone(entry),
         isCancelled: () => search !== run,

@@ -150,6 +150,24 @@ describe('Search further', () => {
     });
   });
 
+  test('index 61 shows within 200 requests, also in a wallet with a history', async () => {
+    const positions = [...new Array(10).fill({ index: 2 }), { index: 61 }];
+    const { wallet, client, getState } = await startRegtestWallet({
+      regtestChain: createFundedChain(positions),
+    });
+    client.requestLog.length = 0;
+    wallet.store.subscribe(({ search }) => {
+      if (search.status === 'searching' && client.requestLog.length > 200) wallet.cancelSearch();
+    });
+    const foundCounts = [];
+    wallet.store.subscribe(({ search }) => foundCounts.push(search.foundTransactionCount));
+
+    await wallet.searchFurther();
+
+    assert.ok(foundCounts.includes(1));
+    assert.equal(getState().balanceSat, 110_000);
+  });
+
   test('cancelling stops the search and keeps what it found', async () => {
     const { wallet, getState } = await startWithDistantCoin();
     cancelOnFirstFind(wallet);
@@ -218,6 +236,18 @@ describe('routine refresh', () => {
     for (let index = 0; index < 10; index++) fundAddress({ index }, 1000);
 
     await wallet.sync({ isFull: true });
+
+    assert.equal(getState().balanceSat, 110_000);
+  });
+
+  test('the first refresh on another server is a full one', async () => {
+    const { wallet, settings, fundAddress, getState } = await startRegtestWallet({
+      coinAmountsSat: TEN_COINS,
+    });
+    for (let index = 0; index < 10; index++) fundAddress({ index }, 1000);
+    await settings.update({ serverUrl: 'https://other.example/api' });
+
+    await wallet.sync();
 
     assert.equal(getState().balanceSat, 110_000);
   });

@@ -8,7 +8,7 @@ import { WalletError } from '../errors.js';
 // faster on Hermes than decoding it to bytes, and a restore decodes thousands of transactions.
 
 /** No transaction is larger than a block. */
-export const MAX_TRANSACTION_BYTE_COUNT = 4_000_000;
+const MAX_TRANSACTION_BYTE_COUNT = 4_000_000;
 
 const SEGWIT_MARKER = '0001';
 const COMPACT_SIZE_BYTE_COUNTS = { 0xfd: 2, 0xfe: 4, 0xff: 8 };

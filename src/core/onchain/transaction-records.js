@@ -5,7 +5,8 @@ import { decodeTransaction, formatOutpoint } from './transaction-codec.js';
 //   presence        'confirmed' | 'mempool'   a server has it
 //                   'unsent'     signed here; no server is known to have it
 //                   'reserved'   a signed funding transaction that must not be broadcast yet
-//                   'missing'    a server had it or refused it, and does not have it now
+//                   'refused'    its first broadcast was refused; it has no activity
+//                   'missing'    a server had it or refused a resend, and does not have it now
 //   height          null unless confirmed
 //   watchScript     a script of the wallet that it pays or spends
 //   createdAt       its block's time, or when it was first seen unconfirmed

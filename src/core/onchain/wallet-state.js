@@ -1,6 +1,6 @@
 import { WalletError } from '../errors.js';
 import { createSerialQueue, yieldToEventLoop } from '../scheduling.js';
-import { createAddressBook, createAddressEntry } from './address-book.js';
+import { createAddressBook, createAddressEntry, isAddressUsed } from './address-book.js';
 import { buildHistory, findOwnOutputs } from './history.js';
 import { findInheritedLabels } from './label-inheritance.js';
 import { reuseIfEqual } from './stable-values.js';
@@ -87,7 +87,11 @@ export function createWalletState({ record: wallet, network, storage, labels, st
     }
     yield* forEachInSteps(changes.records ?? [], (record) => {
       const previous = recordsByTxid.get(record.txid);
-      if (!previous || isOnServer(previous) !== isOnServer(record)) invalidateAddresses(record);
+      // A refusal can mean that a coin was spent elsewhere.
+      const isRefused = record.presence === 'refused';
+      if (!previous || isRefused || isOnServer(previous) !== isOnServer(record)) {
+        invalidateAddresses(record);
+      }
     });
     for (const txid of changes.removedTxids ?? []) invalidateAddresses(recordsByTxid.get(txid));
     return { ...changes, addresses: [...entriesByScript.values()] };
@@ -143,6 +147,7 @@ export function createWalletState({ record: wallet, network, storage, labels, st
       activities: sourceHistory.activities,
       receiveAddresses: reuseIfEqual(view.receiveAddresses, receiveAddresses),
       reservedTxids: reuseIfEqual(view.reservedTxids, sourceHistory.reservedTxids),
+      unreadableAddressCount: addressBook.listUnreadableEntries().length,
     };
   }
 
@@ -181,9 +186,11 @@ export function createWalletState({ record: wallet, network, storage, labels, st
   function commitDeferred(getChanges) {
     return runExclusive(async () => {
       const changes = await runInSlices(withInvalidatedAddresses(await getChanges()));
+      const usedAddresses = changes.addresses.filter(
+        (entry) => isAddressUsed(entry) || isAddressUsed(addressBook.getByScript(entry.script)),
+      );
       await write({ ...changes, checkpoint: { ...checkpoint, ...changes.checkpoint } });
       for (const record of changes.records ?? []) recordsByTxid.set(record.txid, record);
-      const usedAddresses = changes.addresses.filter((entry) => entry.txids.length > 0);
       deferredChangeCount += Math.max(changes.records?.length ?? 0, usedAddresses.length);
     });
   }

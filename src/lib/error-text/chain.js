@@ -100,6 +100,10 @@ export const chainErrorText = {
       ? `${NOT_SENT} ${REJECTION_MESSAGES[reason]}`
       : `${NOT_SENT}${quoteServer(serverMessage)}`,
   }),
+  HISTORY_TOO_LARGE: {
+    title: 'An address has too many payments',
+    message: 'This server can’t list them all. Choose another server in Settings.',
+  },
   TRANSACTION_NOT_FOUND: {
     title: 'Transaction not found',
     message: 'The server doesn’t have it. It may have been replaced. Refresh and try again.',

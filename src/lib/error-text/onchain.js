@@ -47,6 +47,11 @@ export const onchainErrorText = {
     title: 'A coin is not available',
     message: 'It was spent or set aside for another payment. Choose your coins again.',
   },
+  COIN_REQUIRED: ({ valueSat }, { formatSats }) => ({
+    title: `Include your coin of ${formatSats(valueSat)}`,
+    message:
+      'An earlier attempt to pay this address could still go through. With that coin included, you can’t pay twice.',
+  }),
   TRANSACTION_TOO_LARGE: {
     title: 'Too many coins for one payment',
     message: 'Choose fewer coins, or send the amount in several payments.',

@@ -50,3 +50,10 @@ export async function captureElectrum(phone) {
   await phone.press(/^Check the certificate/);
   await phone.capture('certificate-changed');
 }
+
+export async function captureIncompleteBalance(phone) {
+  await phone.setUpWallet();
+  await phone.run(({ runtime }) => runtime.hotWallet.store.setState({ unreadableAddressCount: 1 }));
+  await phone.waitForText('Your balance may be incomplete');
+  await phone.capture('home');
+}
