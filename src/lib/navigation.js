@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { COLORS_BY_SCHEME } from './colors.js';
 
@@ -20,7 +21,13 @@ export function getStackOptions(colors) {
 /** A flow with several steps. An Android sheet cannot hold a stack. */
 export const MODAL_OPTIONS = { presentation: 'modal' };
 
-export const FULL_SCREEN_MODAL_OPTIONS = { presentation: 'fullScreenModal' };
+/**
+ * iOS takes the views below a 'fullScreenModal' out of the window, which suspends the engine's
+ * WebView. A 'transparentModal' keeps them, and each of these screens is opaque by itself.
+ */
+export const FULL_SCREEN_MODAL_OPTIONS = {
+  presentation: Platform.OS === 'ios' ? 'transparentModal' : 'fullScreenModal',
+};
 
 /** The storefront is drawn above the navigator, so it cannot follow a transition or a swipe. */
 export const STOREFRONT_OPTIONS = { animation: 'none', gestureEnabled: false };
