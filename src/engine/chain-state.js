@@ -1,8 +1,5 @@
 import { formatOutpoint } from './ldk-values.js';
 
-/** LDK's depth after which a transaction is final. */
-export const FINAL_CONFIRMATION_COUNT = 6;
-
 // Used only until the first estimate arrives; no channel opens before that.
 const FALLBACK_FEE_ESTIMATE = {
   fastestSatVb: 20,

@@ -3,8 +3,7 @@ import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/
 import * as ldk from 'lightningdevkit';
 
 import { WalletError } from '../core/errors.js';
-import { getMaxClosingFeeSat } from '../core/lightning/limits.js';
-import { FINAL_CONFIRMATION_COUNT } from './chain-state.js';
+import { FINAL_CONFIRMATION_COUNT, getMaxClosingFeeSat } from '../core/lightning/limits.js';
 import { listLiveChannels } from './channel-details.js';
 import { getFundingOutput } from './channel-records.js';
 import { decodeChannelId, encodeChannelId, formatOutpoint } from './ldk-values.js';

@@ -164,6 +164,21 @@ test('an HTLC that the peer claims on-chain is a successful payment', async (t) 
   assert.equal((await wallet.node.getPayment(paymentHash)).status, 'succeeded');
 });
 
+test('a penalty counts as an urgent claim until it confirms', async (t) => {
+  const { wallet, peer, chain, channelId, mineBlocks, waitUntilIdle } = await createUsedNetwork(t);
+  const revokedHex = peer.signCommitment(channelId);
+  await peer.pay(await wallet.node.createInvoice({ amountMsat: 20_000_000 }));
+  await waitUntilIdle();
+  await peer.stop();
+  chain.submitTransaction(revokedHex);
+
+  await mineBlocks(1);
+  const wasUrgent = wallet.getChannel(channelId).hasUrgentClaim;
+  await mineBlocks(1);
+
+  assert.deepEqual([wasUrgent, wallet.getChannel(channelId).hasUrgentClaim], [true, false]);
+});
+
 test("the peer's cooperative close pays Savings", async (t) => {
   const network = await createUsedNetwork(t);
 

@@ -1,5 +1,6 @@
 import * as ldk from 'lightningdevkit';
 
+import { ANCHOR_OUTPUTS_SAT } from '../core/lightning/limits.js';
 import {
   encodeChannelId,
   getPeerNodeId,
@@ -12,7 +13,6 @@ import {
 const COMMITMENT_WEIGHT = 724;
 const ANCHOR_COMMITMENT_WEIGHT = 1124;
 const HTLC_OUTPUT_WEIGHT = 172;
-const ANCHOR_OUTPUTS_SAT = 660;
 // A funder keeps the fee of two more HTLCs at twice the fee rate (BOLT 2, the fee spike buffer).
 // Electrum keeps the fee of a third.
 const BUFFER_HTLC_COUNT = 3;

@@ -21,6 +21,22 @@ export function listClosingBalances(monitor, record) {
   });
 }
 
+/**
+ * Whether a closed channel has funds that the peer gets unless our claim confirms in time: a
+ * penalty, or a received HTLC. Until our own commitment confirms, LDK does not list its HTLCs.
+ */
+export function hasUrgentClaim(monitor, { closeReason }) {
+  const isOwnCommitment = closeReason === 'forcedByUser' || closeReason === 'forcedByNode';
+  return monitor
+    .get_claimable_balances()
+    .some(
+      (balance) =>
+        balance instanceof ldk.Balance_CounterpartyRevokedOutputClaimable ||
+        balance instanceof ldk.Balance_ContentiousClaimable ||
+        (balance instanceof ldk.Balance_ClaimableOnChannelClose && isOwnCommitment),
+    );
+}
+
 /** The transactions that pay `balance` straight to Savings, with no sweep of ours. */
 function listSavingsTxids(balance, { cooperativeTxids, claims }) {
   if (balance instanceof ldk.Balance_ClaimableOnChannelClose) return cooperativeTxids;

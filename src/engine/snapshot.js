@@ -1,6 +1,6 @@
 import { listLiveChannels } from './channel-details.js';
 import { getFundingOutput } from './channel-records.js';
-import { listClosingBalances } from './closing-balances.js';
+import { hasUrgentClaim, listClosingBalances } from './closing-balances.js';
 import { isMonitorActive } from './monitor-set.js';
 
 const convertToSat = (amountMsat) => Math.floor(amountMsat / 1000);
@@ -110,7 +110,7 @@ function createItem(fields) {
   };
 }
 
-function describeChannel({ chain, peers, sockets }, { record, live, state, items }) {
+function describeChannel({ monitors, chain, peers, sockets }, { record, live, state, items }) {
   const closeHeights = (live?.htlcs ?? []).map(({ closeHeight }) => closeHeight);
   const availableHeights = items.flatMap(({ availableAtHeight }) => availableAtHeight ?? []);
   return {
@@ -136,6 +136,7 @@ function describeChannel({ chain, peers, sockets }, { record, live, state, items
     disputeDelayBlocks: record.disputeDelayBlocks,
     forceCloseDelayBlocks: record.forceCloseDelayBlocks,
     nextHtlcExpiryHeight: closeHeights.length > 0 ? Math.min(...closeHeights) : null,
+    hasUrgentClaim: state === 'closing' && hasUrgentClaim(monitors.get(record.id), record),
     closeReason: record.closeReason ?? (live?.isClosing ? 'cooperative' : null),
     closingTxid: chain.getSpendingTxid(getFundingOutput(record)) ?? record.closingTxid,
     fundsAvailableAtHeight: availableHeights.length > 0 ? Math.max(...availableHeights) : null,

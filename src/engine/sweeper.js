@@ -3,9 +3,9 @@ import { RawTx, RawWitness } from '@scure/btc-signer';
 import * as ldk from 'lightningdevkit';
 
 import { hasErrorCode } from '../core/errors.js';
+import { FINAL_CONFIRMATION_COUNT } from '../core/lightning/limits.js';
 import { decodeBase64, encodeBase64 } from '../core/lightning/node/base64.js';
 import { buildStaticOutputSweep, planSweep } from '../core/lightning/static-outputs.js';
-import { FINAL_CONFIRMATION_COUNT } from './chain-state.js';
 import { encodeChannelId, formatOutpoint, readOutpoint, unwrapResult } from './ldk-values.js';
 import { deriveChannelSigner } from './signer-provider.js';
 import { attachWitnesses, parseTransaction } from './transactions.js';

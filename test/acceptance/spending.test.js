@@ -141,3 +141,11 @@ test('a node that is behind the chain does not blame its peer or offer a force c
   expect(await screen.findByText('Spending is catching up')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Force close' })).toBeNull();
 });
+
+test('Home warns when the server has stopped following the chain', async () => {
+  const { sandbox } = await renderApp({ wallet: { channel } });
+
+  sandbox.fakeLightning.stallServer();
+
+  expect(await screen.findByText("Spending isn't being guarded")).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ import { decodeInvoice } from '../../src/core/payments/bolt11.js';
 const CHANNEL_SAT = 100_000;
 const CHANNEL_FIELDS = `canSendSat capacitySat closeReason closingTxid commitmentFeeSat
   confirmationCount createdAtMs disputeDelayBlocks forceCloseDelayBlocks fundingScript fundingTxid
-  fundingVout fundsAvailableAtHeight hasAnchors id inboundSat isOutbound isPeerConnected localSat
+  fundingVout fundsAvailableAtHeight hasAnchors hasUrgentClaim id inboundSat isOutbound isPeerConnected localSat
   nextHtlcExpiryHeight peer peerNodeId requiredConfirmationCount reserveSat state`.split(/\s+/);
 
 // Each returns a started wallet, and the same few controls of the other side.

@@ -98,6 +98,19 @@ test('an evicted sweep is sent again and counted once', async (context) => {
   );
 });
 
+test('Check again corrects a channel that a server had reported as settled', async (context) => {
+  const wallet = await startRestoredWallet(context);
+  await approveRecovery(wallet);
+  await wallet.mineBlocks(1);
+  await wallet.mineBlocks(6);
+
+  wallet.regtestChain.reorganize(6, { droppedTxids: getLostChannel(wallet).savingsTxids });
+  await wallet.runtime.chain.refresh();
+  await wallet.lightning.checkRecovery();
+
+  assert.equal(getLostChannel(wallet).stage, 'sweeping');
+});
+
 test('a small balance waits until the fee is less than what arrives', async (context) => {
   const wallet = await startSpendingWallet(context, {
     channel: { ...INBOUND_CHANNEL, localSat: 5000 },

@@ -2,19 +2,21 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
 
 import { deriveChannelId } from '../../../src/core/lightning/channel-id.js';
-import { DISPUTE_DELAY_BLOCKS } from '../../../src/core/lightning/limits.js';
+import {
+  DISPUTE_DELAY_BLOCKS,
+  FINAL_CONFIRMATION_COUNT,
+} from '../../../src/core/lightning/limits.js';
 import {
   buildStaticOutputSweep,
   getAnchorReserveScript,
   listStaticOutputScripts,
 } from '../../../src/core/lightning/static-outputs.js';
+import { DUST_LIMIT_SAT } from '../../../src/core/onchain/fees.js';
 import { encodeTransaction } from '../../../src/core/onchain/transaction-codec.js';
 
 export const FAKE_CLOSE_FEE_SAT = 500;
-export const FAKE_FORCE_CLOSE_DELAY_BLOCKS = 144;
 
-const FINAL_CONFIRMATION_COUNT = 6;
-const DUST_LIMIT_SAT = 546;
+const FAKE_FORCE_CLOSE_DELAY_BLOCKS = 144;
 const DEFAULT_RESERVE_SAT = 1000;
 const COMMITMENT_LOCK_TIME = 0x20000000;
 const COMMITMENT_SEQUENCE = 0x80000000;

@@ -18,6 +18,7 @@ export function createFakeSnapshot({ model, settlement }) {
       isPeerConnected: model.isPeerConnected,
       confirmationCount: settlement.getConfirmationCount(channel.fundingTxid) || Number(isOpen),
       nextHtlcExpiryHeight: hasHtlc ? model.htlcExpiryHeight : null,
+      hasUrgentClaim: false,
     };
   }
 

@@ -17,6 +17,7 @@ export function LightningNotices() {
   return (
     <>
       <StoppedNotice />
+      <StalledServerNotice />
       <RecoveryNotice asksForConsent={!isPostponed} />
       <BackupFileNotice />
     </>
@@ -35,6 +36,24 @@ function StoppedNotice() {
       title={errorText.title}
       message="See what to do"
       onPress={() => router.navigate('/spending')}
+    />
+  );
+}
+
+/** The server still answers, so nothing else on Home shows that no channel is being watched. */
+function StalledServerNotice() {
+  const router = useRouter();
+  const isShown = useSpending(
+    ({ isServerStalled, channels }) => isServerStalled && channels.length > 0,
+  );
+  if (!isShown) return null;
+  return (
+    <Notice
+      icon={CircleAlert}
+      color="destructive"
+      title="Spending isn't being guarded"
+      message="Your server has no recent blocks. Change it, or check your phone's date."
+      onPress={() => router.navigate('/settings/server')}
     />
   );
 }

@@ -1,10 +1,9 @@
 import { DUST_LIMIT_SAT } from '../onchain/fees.js';
-import { getMaxClosingFeeSat } from './limits.js';
+import { ANCHOR_OUTPUTS_SAT, getMaxClosingFeeSat } from './limits.js';
 
 // A commitment with anchors together with its fee child, and the sweep of a delayed output.
 const ANCHOR_PACKAGE_VSIZE = 460;
 const DELAYED_SWEEP_VSIZE = 122;
-const ANCHOR_OUTPUTS_SAT = 660;
 
 /** The most that the cooperative close of `channel` takes from its balance. Its funder pays. */
 export function getMaxCloseCostSat({ isOutbound, localSat }, feeEstimate) {

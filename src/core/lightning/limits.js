@@ -4,6 +4,8 @@ export const ENGINE_VERSION = '0.1.2';
 export const MAX_TOTAL_CAPACITY_SAT = 1_000_000;
 export const MIN_CHANNEL_SAT = 20_000;
 export const CHANNEL_CONFIRMATION_COUNT = 1;
+/** LDK's depth after which a transaction is final. */
+export const FINAL_CONFIRMATION_COUNT = 6;
 
 /** The blocks that the wallet has to punish a revoked commitment: asked of every peer. */
 export const DISPUTE_DELAY_BLOCKS = 2016;
@@ -14,6 +16,8 @@ export const MAX_FORCE_CLOSE_DELAY_BLOCKS = 2016;
 /** Held on-chain, outside Savings, to pay the fees of force-closing an anchor channel. */
 export const ANCHOR_RESERVE_SAT = 10_000;
 const MIN_ANCHOR_RESERVE_TOP_UP_SAT = 1000;
+/** The two anchor outputs of a commitment, which its funder pays (BOLT 3). */
+export const ANCHOR_OUTPUTS_SAT = 660;
 
 export const DEFAULT_INVOICE_EXPIRY_SECONDS = 3600;
 export const MAX_INVOICE_EXPIRY_SECONDS = 30 * 86_400;

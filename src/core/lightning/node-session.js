@@ -107,7 +107,8 @@ export async function openNodeSession(dependencies) {
 
   function readNodeState() {
     if (isStopped) return;
-    const { status, unavailableCode, routing, blockHeight, isChainSynced } = node.getState();
+    const { status, unavailableCode, routing, blockHeight, isChainSynced, isServerStalled } =
+      node.getState();
     const hasStatusChanged = status !== nodeStatus;
     nodeStatus = status;
 
@@ -118,7 +119,7 @@ export async function openNodeSession(dependencies) {
       const previousSummary = state.getSummary();
       state.recordNodeState(node);
       if (hasStatusChanged) recoverForgottenRecords(previousSummary);
-      saveAndPublish({ routing, blockHeight, isChainSynced });
+      saveAndPublish({ routing, blockHeight, isChainSynced, isServerStalled });
       reminders.update();
       if (state.getSummary().savingsTxids.length > previousSummary.savingsTxids.length)
         hotWallet.sync();

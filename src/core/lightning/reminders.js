@@ -5,6 +5,9 @@ export const BLOCK_INTERVAL_MS = 10 * 60_000;
 const BLOCKS_PER_DAY = 144;
 
 const PENDING_PAYMENT_REMINDER_ID = 'spending-pending-payment';
+const URGENT_CLAIM_REMINDER_ID = 'spending-urgent-claim';
+// LDK starts claiming a received HTLC 18 blocks before it expires, and raises fees only while it runs.
+const URGENT_CLAIM_DELAY_BLOCKS = 6;
 // Each reminder comes after this share of the dispute delay, since blocks can come early.
 const DISPUTE_REMINDERS = [
   {
@@ -26,7 +29,11 @@ const DISPUTE_REMINDERS = [
     body: 'Your Spending balance is at risk unless Holdfast checks it soon.',
   },
 ];
-const REMINDER_IDS = [...DISPUTE_REMINDERS.map(({ id }) => id), PENDING_PAYMENT_REMINDER_ID];
+const REMINDER_IDS = [
+  ...DISPUTE_REMINDERS.map(({ id }) => id),
+  PENDING_PAYMENT_REMINDER_ID,
+  URGENT_CLAIM_REMINDER_ID,
+];
 
 /** How often the user should open the app: half the dispute delay, in whole days. */
 export function getCheckIntervalDays(disputeDelayBlocks = DISPUTE_DELAY_BLOCKS) {
@@ -60,6 +67,14 @@ export function planReminders({ channels, blockHeight, nowMs }) {
       title: 'A payment is still pending',
       body: 'Open Holdfast to finish it. Otherwise its channel will close.',
       triggerAtMs: nowMs + delayBlocks * BLOCK_INTERVAL_MS,
+    });
+  }
+  if (channels.some(({ hasUrgentClaim }) => hasUrgentClaim)) {
+    reminders.push({
+      id: URGENT_CLAIM_REMINDER_ID,
+      title: 'Open Holdfast now',
+      body: 'A channel is closing, and Holdfast has to run to collect its funds in time.',
+      triggerAtMs: nowMs + URGENT_CLAIM_DELAY_BLOCKS * BLOCK_INTERVAL_MS,
     });
   }
   return reminders;

@@ -35,6 +35,11 @@ test('a payment that is about to expire is still reminded of in the future', () 
   assert.equal(listReminderDelays([{ ...channel, nextHtlcExpiryHeight: 999 }]).at(-1), 1);
 });
 
+test('a claim that the peer can outrun adds a reminder within the hour', () => {
+  const channels = [{ ...channel, state: 'closing', hasUrgentClaim: true }];
+  assert.equal(listReminderDelays(channels).at(-1), 6);
+});
+
 test('a closed channel needs no reminder', () => {
   assert.deepEqual(listReminderDelays([{ ...channel, state: 'closed' }]), []);
 });

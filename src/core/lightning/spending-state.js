@@ -21,6 +21,7 @@ const INITIAL_STATE = {
   nodeId: null,
   blockHeight: null,
   isChainSynced: false,
+  isServerStalled: false,
   routing: { status: 'idle', progress: 0 },
   balanceSat: 0,
   canSendSat: 0,

@@ -181,3 +181,9 @@ export async function recoveryWithoutChannels(phone) {
   await phone.waitForText('No channels found yet');
   await phone.capture('recovery-empty');
 }
+
+export async function stalledServer(phone) {
+  await phone.setUpWallet({ channel: { capacitySat: 500_000, localSat: 184_650 } });
+  await phone.run(({ sandbox }) => sandbox.fakeLightning.stallServer());
+  await phone.capture('stalled-server');
+}

@@ -4,7 +4,7 @@ import { createCoalescedTask } from '../coalesced-task.js';
 import { createChainReader } from './chain-reader.js';
 
 /** With an older view of the chain, the node could accept an HTLC that has already expired. */
-export const MAX_CHAIN_AGE_MS = 10 * 60_000;
+const MAX_CHAIN_AGE_MS = 10 * 60_000;
 const MAX_POLL_AGE_MS = 30_000;
 // A server with an older tip has stopped following the chain. Regtest mines only on demand.
 const MAX_TIP_AGES_MS = { mainnet: 6 * 3_600_000, regtest: Infinity };
@@ -14,6 +14,7 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
   const enqueueBroadcast = createSerialQueue();
   let syncedTip = null;
   let syncedAtMs = null;
+  let isServerStalled = false;
   let hasFailedBroadcast = false;
   let isClosed = false;
   let unsubscribe = null;
@@ -57,7 +58,8 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
     }
     reader.checkComplete();
     if (isNewTip) syncedTip = await reader.readTip();
-    if (clock.now() - syncedTip.timeMs < MAX_TIP_AGES_MS[network]) syncedAtMs = lastOnlineAtMs;
+    isServerStalled = clock.now() - syncedTip.timeMs > MAX_TIP_AGES_MS[network];
+    if (!isServerStalled) syncedAtMs = lastOnlineAtMs;
   }
 
   const passes = createCoalescedTask(async () => {
@@ -94,6 +96,7 @@ export function createChainSync({ session, chain, clock, network, getSavingsScri
 
   return {
     isSynced,
+    isServerStalled: () => isServerStalled,
     sync,
     start() {
       unsubscribe = chain.onChange(passes.run);

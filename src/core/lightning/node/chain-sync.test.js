@@ -41,7 +41,7 @@ async function syncWithTipAge(tipAgeMs) {
   });
   chainSync.start();
   await chainSync.sync();
-  return { isSynced: chainSync.isSynced(), methods };
+  return { isSynced: chainSync.isSynced(), isServerStalled: chainSync.isServerStalled(), methods };
 }
 
 test('a long gap between blocks leaves the node synced', async () => {
@@ -49,7 +49,8 @@ test('a long gap between blocks leaves the node synced', async () => {
 });
 
 test('a server that has stopped following the chain does not count as a sync', async () => {
-  assert.equal((await syncWithTipAge(7 * HOUR_MS)).isSynced, false);
+  const { isSynced, isServerStalled } = await syncWithTipAge(7 * HOUR_MS);
+  assert.deepEqual({ isSynced, isServerStalled }, { isSynced: false, isServerStalled: true });
 });
 
 test('the blocks that a stopped server does have still reach the engine', async () => {

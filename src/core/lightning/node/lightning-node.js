@@ -25,7 +25,7 @@ export function createEngineLightningNode(options) {
   const { keys, database, clock } = options;
   const events = createEmitter();
   let snapshot = EMPTY_SNAPSHOT;
-  let wasChainSynced = false;
+  let syncState = { isChainSynced: false, isServerStalled: false };
 
   const supervisor = createSupervisor({
     clock,
@@ -41,8 +41,12 @@ export function createEngineLightningNode(options) {
   });
   const { waitForRun } = supervisor;
 
-  function isChainSynced() {
-    return supervisor.getRun()?.chainSync.isSynced() ?? false;
+  function readSyncState() {
+    const chainSync = supervisor.getRun()?.chainSync;
+    return {
+      isChainSynced: chainSync?.isSynced() ?? false,
+      isServerStalled: chainSync?.isServerStalled() ?? false,
+    };
   }
 
   /** Listeners run outside the release of a batch, so that a faulty one cannot interrupt it. */
@@ -60,13 +64,13 @@ export function createEngineLightningNode(options) {
 
   function handleStatusChange() {
     if (snapshot !== EMPTY_SNAPSHOT && !supervisor.getRun()) snapshot = markDisconnected(snapshot);
-    wasChainSynced = isChainSynced();
+    syncState = readSyncState();
     emitEvent({ type: 'stateChanged' });
   }
 
   function handleSyncChange() {
-    if (wasChainSynced === isChainSynced()) return;
-    wasChainSynced = !wasChainSynced;
+    if (JSON.stringify(readSyncState()) === JSON.stringify(syncState)) return;
+    syncState = readSyncState();
     emitEvent({ type: 'stateChanged' });
   }
 
@@ -82,7 +86,7 @@ export function createEngineLightningNode(options) {
       ...supervisor.getStatus(),
       nodeId: keys.nodeId,
       blockHeight: snapshot.blockHeight,
-      isChainSynced: isChainSynced(),
+      ...readSyncState(),
       routing: snapshot.routing,
     }),
     listChannels: () => snapshot.channels,

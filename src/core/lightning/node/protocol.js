@@ -1,10 +1,9 @@
-import { secp256k1 } from '@noble/curves/secp256k1.js';
-import { hexToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
 import { MAX_AMOUNT_SAT } from '../../constants.js';
 import { WalletError } from '../../errors.js';
 import { MAX_INVOICE_EXPIRY_SECONDS } from '../limits.js';
+import { isNodeId } from '../node-uri.js';
 
 /** The prefix of the rows that the engine loads at its start. */
 export const ENGINE_ROW_PREFIX = 'engine:';
@@ -25,13 +24,7 @@ const height = createIntegerSchema(0, 499_999_999);
 const id = createIntegerSchema(0);
 const timeMs = createIntegerSchema(0);
 // LDK panics on a public key that is not a point of the curve.
-const nodeId = v.pipe(
-  v.string(),
-  v.check(
-    (text) =>
-      /^0[23][0-9a-f]{64}$/.test(text) && secp256k1.utils.isValidPublicKey(hexToBytes(text)),
-  ),
-);
+const nodeId = v.pipe(v.string(), v.check(isNodeId));
 const transactionHex = v.pipe(v.string(), v.regex(/^[0-9a-f]+$/));
 const base64 = v.pipe(
   v.string(),

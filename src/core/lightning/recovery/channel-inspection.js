@@ -1,7 +1,6 @@
 import { decodeTransaction } from '../../onchain/transaction-codec.js';
+import { FINAL_CONFIRMATION_COUNT } from '../limits.js';
 import { isLiveTransaction } from '../savings-view.js';
-
-const FINAL_CONFIRMATION_COUNT = 6;
 
 /**
  * Reads from the chain how far the lost `channel` has come. Nothing is carried over from an

@@ -79,7 +79,6 @@ export async function loadRecovery(dependencies) {
   }
 
   function isOutputSearchDue(isNewTip) {
-    if (isSearchForced) return true;
     const { outputSearchAtMs, peerContactAtMs } = recovery;
     const isWithin = (timeMs, durationMs) =>
       timeMs !== null && Math.abs(clock.now() - timeMs) < durationMs;
@@ -107,13 +106,16 @@ export async function loadRecovery(dependencies) {
 
     await searchHistory();
     const isNewTip = tip.hash !== checkedTipHash;
-    const isSearching = isOutputSearchDue(isNewTip);
+    const isForced = isSearchForced;
+    const isSearching = isForced || isOutputSearchDue(isNewTip);
     isSearchForced = false;
     if (isSearching) {
       const options = { chainClient: chain.client, staticScripts: getStaticScripts() };
       await addLostChannels(await findClosedChannels(options));
     }
-    const isDue = (channel) => !channel.isFinal && (isNewTip || isSearching || !isDormant(channel));
+    // A final stage rests on one server's word, so a forced search reads it again.
+    const isDue = (channel) =>
+      channel.isFinal ? isForced : isNewTip || isSearching || !isDormant(channel);
     const errors = [];
     for (const channel of getLostChannels().filter(isDue)) {
       await advanceChannel(channel).catch((error) => errors.push(error));
