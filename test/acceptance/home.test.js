@@ -79,6 +79,37 @@ test('the currency setting changes the fiat value', async () => {
   expect(await screen.findAllByText('€88.00')).not.toHaveLength(0);
 });
 
+test('the address type setting changes the next receive address', async () => {
+  const { runtime } = await renderApp({ wallet: {} });
+
+  await press('Settings', 'tab');
+  await press(/^Address type/);
+  await press(/^Taproot/, 'radio');
+  await screen.findByRole('radio', { name: /^Taproot/, checked: true });
+
+  expect((await runtime.hotWallet.getReceiveAddress()).address).toMatch(/^bcrt1p/);
+});
+
+test('with Autopilot off in Settings, a new payment has no strategy', async () => {
+  const { runtime } = await renderApp({ wallet: {} });
+
+  await press('Settings', 'tab');
+  await press(/^Autopilot/);
+  await press(/^Off/, 'radio');
+  await screen.findByRole('radio', { name: /^Off/, checked: true });
+
+  expect(runtime.payments.openDraft({}).autopilotStrategy).toBeNull();
+});
+
+test('About says what leaves the phone', async () => {
+  await renderApp({ wallet: {} });
+
+  await press('Settings', 'tab');
+  await press('About');
+
+  expect(await screen.findByText('What leaves your phone')).toBeVisible();
+});
+
 test('a note becomes the title of its row', async () => {
   await renderApp({ wallet: FUNDED_WALLET });
 
@@ -102,6 +133,17 @@ test('a tag filters the activity', async () => {
   await press('Gift', 'checkbox');
 
   expect(screen.getAllByRole('button', { name: /^Received, / })).toHaveLength(1);
+});
+
+test('a first transfer shows its fee reserve apart from the channel', async () => {
+  const { services, runtime } = await renderApp({ wallet: FUNDED_WALLET });
+  const [peer] = services.lightningPeers;
+  const quote = await runtime.lightning.quoteTransfer({ peer, amountSat: 50_000, feeRateSatVb: 2 });
+  await runtime.lightning.startTransfer(quote);
+
+  await press(/^Transfer to spending, 60,000 sats/);
+
+  expect(await screen.findByLabelText(/^Fee reserve, 10,000 sats/)).toBeVisible();
 });
 
 test('the transaction id is copied whole', async () => {

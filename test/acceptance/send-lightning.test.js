@@ -116,11 +116,14 @@ test('L4: a slow payment stays pending with no Retry, and is debited once', asyn
   expect(app.runtime.lightning.store.getState().balanceSat).toBe(CHANNEL.localSat - 2000);
 });
 
-test('a payment with no route says so, and Retry pays the same invoice', async () => {
+test.each([
+  ['NO_ROUTE', 'No route found'],
+  ['PEER_OFFLINE', 'Peer offline'],
+])('%s reads "%s", and Retry pays the same invoice', async (code, title) => {
   const { fakeLightning, invoice } = await openReview({ amountSat: 2000 });
-  fakeLightning.failNextPayment('NO_ROUTE');
+  fakeLightning.failNextPayment(code);
   await confirmWithPin();
-  await findHeading('No route found');
+  await findHeading(title);
   await press('Retry');
   await findHeading('Sent');
 
@@ -134,6 +137,14 @@ test('an amount that Spending cannot cover offers Transfer to spending', async (
 
   expect(await screen.findByText('Insufficient spending balance')).toBeVisible();
   expect(queryButton('Transfer to spending')).toBeEnabled();
+});
+
+test('an amount that a pending transfer will cover offers no second transfer', async () => {
+  const { fakeLightning } = await openReview({ amountSat: 300_000 });
+  act(() => void fakeLightning.addChannel({ localSat: 400_000, state: 'opening' }));
+
+  expect(await screen.findByText('Your transfer is on its way')).toBeVisible();
+  expect(queryButton('Transfer to spending')).toBeNull();
 });
 
 test('Review waits with "Getting ready" while the node starts', async () => {

@@ -16,6 +16,7 @@ import { GlassButton } from '../glass/glass-button.js';
 import { useQuickPayUsage } from '../quick-pay/use-quick-pay-usage.js';
 import { AttemptFailure } from './attempt-failure.js';
 import { DetailsButton } from './details-button.js';
+import { useIsArmed } from './use-is-armed.js';
 
 const PENDING_TEXT = {
   broadcasting: { title: 'Sending', message: 'Handing your transaction to the network.' },
@@ -24,6 +25,7 @@ const PENDING_TEXT = {
     message:
       'Holdfast is finding a way to the recipient. It pays as soon as it has one, even if you close this screen.',
   },
+  starting: { title: 'Sending', message: 'Starting your payment.' },
   inFlight: {
     title: 'Payment pending',
     message: 'You can close this screen. If the payment fails, the sats return to Spending.',
@@ -49,6 +51,7 @@ export function AttemptScreen({ attempt, onClose, onChangeFee }) {
 }
 
 function AttemptPending({ attempt, state, onClose }) {
+  const isArmed = useIsArmed();
   const isNodeLoading = useStore(
     useRuntime().lightning.store,
     ({ status, routing }) => status !== 'ready' || ['loading', 'syncing'].includes(routing?.status),
@@ -56,12 +59,16 @@ function AttemptPending({ attempt, state, onClose }) {
 
   function getStage() {
     if (attempt.layer === 'onchain') return 'broadcasting';
-    return state.status === 'sending' && isNodeLoading ? 'routing' : 'inFlight';
+    if (state.status !== 'sending') return 'inFlight';
+    return isNodeLoading ? 'routing' : 'starting';
   }
 
   const { title, message } = PENDING_TEXT[getStage()];
   return (
-    <Screen leading="none" footer={<GlassButton label="Close" variant="plain" onPress={onClose} />}>
+    <Screen
+      leading="none"
+      footer={<GlassButton label="Close" variant="plain" isDisabled={!isArmed} onPress={onClose} />}
+    >
       <StatusView isBusy>
         <Summary title={title} amountSat={isBoost(attempt) ? null : attempt.amountSat} />
         <Text color="muted" isCentered>

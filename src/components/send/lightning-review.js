@@ -1,8 +1,6 @@
-import { useRouter } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Zap from 'lucide-react-native/icons/zap';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,7 +11,7 @@ import { useFormat } from '../../providers/format.js';
 import { useNow } from '../../providers/use-now.js';
 import { AmountDisplay } from '../common/amount-display.js';
 import { DetailRow } from '../common/detail-row.js';
-import { ErrorNotice, Notice } from '../common/notice.js';
+import { ErrorNotice } from '../common/notice.js';
 import { Section } from '../common/section.js';
 import { Text } from '../common/text.js';
 import { CostSummary } from '../fees/cost-summary.js';
@@ -23,14 +21,14 @@ import { OfflineNotice } from './offline-notice.js';
 import { abbreviateRecipient } from './request-description.js';
 import { RecipientCard, RepeatNotice, SourceNotice, useFormatWithFiat } from './review-parts.js';
 import { useSendFlow } from './send-flow-context.js';
+import { ShortfallActions } from './shortfall-actions.js';
 import { useSourceChoice } from './source-screen.js';
 import { StepScreen } from './step-screen.js';
 import { isFinalBlocker, UnpayableInvoice } from './unpayable-invoice.js';
 import { useAsyncResult } from './use-async-result.js';
+import { useIsArmed } from './use-is-armed.js';
 import { useLightningBlocker } from './use-payment-method.js';
 
-// The button of the previous step lies in the same place, and quick pay has no PIN behind it.
-const QUICK_PAY_ARMING_DELAY_MS = 600;
 // An invoice names no payee. Its end is what the user can compare with the payee's screen.
 const INVOICE_SUFFIX_LENGTH = 8;
 
@@ -112,9 +110,7 @@ function ExpiryRow({ expiresAtMs }) {
 }
 
 function ReviewActions({ payment, amountSat, source, blocker, lnurl }) {
-  const router = useRouter();
-  const { formatSats } = useFormat();
-  const { status, canSendSat, unavailableError } = useStore(useRuntime().lightning.store);
+  const { status, unavailableError } = useStore(useRuntime().lightning.store);
 
   if (blocker === 'unavailable') return <ErrorNotice error={unavailableError} />;
   if (status !== 'ready') return <GlassButton label="Getting ready" isBusy />;
@@ -126,25 +122,7 @@ function ReviewActions({ payment, amountSat, source, blocker, lnurl }) {
       </>
     );
   }
-  if (blocker === 'balance') {
-    return (
-      <>
-        <Notice
-          accessible
-          role="alert"
-          icon={Zap}
-          color="lightning"
-          title="Insufficient spending balance"
-          message={`Spending can send ${formatSats(canSendSat)}. Add to it from Savings.`}
-        />
-        <GlassButton
-          label="Transfer to spending"
-          icon={ArrowRight}
-          onPress={() => router.navigate('/transfer')}
-        />
-      </>
-    );
-  }
+  if (blocker === 'balance') return <ShortfallActions amountSat={amountSat} />;
   if (!payment) return <GlassButton label="Getting the invoice" isBusy />;
   return <PayActions {...{ payment, amountSat, source }} />;
 }
@@ -155,7 +133,7 @@ function PayActions({ payment, amountSat, source }) {
   const { quickPay } = useRuntime();
   const { isEnabled, remainingSat } = useQuickPayUsage();
   const isOffline = useIsOffline();
-  const isArmed = useHasElapsed(QUICK_PAY_ARMING_DELAY_MS);
+  const isArmed = useIsArmed();
   const isQuickPay = quickPay.canPay({ amountSat, source });
   const title = `Pay ${formatSats(amountSat)}`;
 
@@ -179,15 +157,6 @@ function PayActions({ payment, amountSat, source }) {
       />
     </>
   );
-}
-
-function useHasElapsed(delayMs) {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed;
 }
 
 const styles = StyleSheet.create({ content: { gap: 14, paddingTop: 0 } });

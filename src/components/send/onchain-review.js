@@ -61,12 +61,14 @@ export function OnchainReview({ draft, amountSat, fallbackReason }) {
 
   const footer = (
     <>
-      <CostSummary
-        rows={[
-          { label: 'Fee', value: shownPlan ? formatWithFiat(shownPlan.feeSat) : '—' },
-          { label: 'Total', value: shownPlan ? formatSats(shownPlan.totalSat) : '—' },
-        ]}
-      />
+      {!error && (
+        <CostSummary
+          rows={[
+            { label: 'Fee', value: shownPlan ? formatWithFiat(shownPlan.feeSat) : '—' },
+            { label: 'Total', value: shownPlan ? formatSats(shownPlan.totalSat) : '—' },
+          ]}
+        />
+      )}
       <OfflineNotice />
       <ErrorNotice error={error ?? confirmation.error} />
       {isAwaitingCoins(draft) ? (

@@ -127,6 +127,11 @@ export async function lightningProblems(phone) {
   await phone.fill('Recipient', await createInvoice(phone, { amountSat: 300_000 }));
   await phone.press('Continue');
   await phone.capture('review-insufficient');
+  await phone.run(({ sandbox }) => {
+    sandbox.fakeLightning.addChannel({ localSat: 400_000, state: 'opening' });
+  });
+  await phone.waitForText('Your transfer is on its way');
+  await phone.capture('review-transfer-pending');
   await phone.run(({ sandbox }) => sandbox.fakeLightning.setStatus('starting'));
   await phone.capture('review-getting-ready');
 }
