@@ -6,8 +6,8 @@ export const IN_PROCESS_FINGERPRINT =
 
 /**
  * An Electrum server on a regtest chain with no socket, as an `openTlsSocket`. `faults.fingerprint`
- * is the certificate that it shows, `faults.isOffline` refuses connections, `faults.maxHistoryLength`
- * limits the history of a script, and `requestLog` holds each line that it received.
+ * is the certificate that it shows, `faults.isOffline` refuses connections,
+ * `faults.maxHistoryLength` limits a script's history, and `requestLog` holds each received line.
  */
 export function createInProcessElectrumServer(chain) {
   const faults = {

@@ -16,8 +16,8 @@ export function createAddressScanner({ state, serverChecks }) {
   let checkCount = 0;
 
   /**
-   * Checks each address for which `isDue(entry)` holds, from `getStartIndex(chain)` up to `gapLimit`
-   * past the last used one. With `onProgress`, what is found is published while the scan runs.
+   * Checks each address for which `isDue(entry)` holds, from `getStartIndex(chain)` up to
+   * `gapLimit` past the last used one. With `onProgress`, finds are published while the scan runs.
    */
   async function scanAddresses({
     gapLimit,

@@ -55,5 +55,5 @@ export async function captureIncompleteBalance(phone) {
   await phone.setUpWallet();
   await phone.run(({ runtime }) => runtime.hotWallet.store.setState({ unreadableAddressCount: 1 }));
   await phone.waitForText('Your balance may be incomplete');
-  await phone.capture('home');
+  await phone.capture('incomplete-balance');
 }
