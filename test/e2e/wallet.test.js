@@ -2,12 +2,11 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
 import { REGTEST_ELECTRUM_URL } from '../../dev/regtest/client.js';
-import { findFreePort } from '../../dev/regtest/free-port.js';
 import { createPayeeAddress } from '../../dev/regtest/payee-address.js';
 import { waitUntil } from '../../dev/wait-until.js';
-import { startDevEnvironment } from '../../scripts/dev-environment.js';
 import { ANCHOR_RESERVE_SAT } from '../../src/core/lightning/limits.js';
 import { launchBrowser } from '../support/browser.js';
+import { serveDevEntry } from '../support/dev-entry.js';
 import { openDevEntry } from './app-driver.js';
 
 const FUNDING_SAT = 1_000_000;
@@ -22,11 +21,9 @@ const formatSats = (amountSat) => `${amountSat.toLocaleString('en-US')} sats`;
 let environment, browser, chain;
 
 before(async () => {
-  environment = await startDevEnvironment({ metroPort: await findFreePort(), regtestPort: 0 });
+  environment = await serveDevEntry();
   chain = environment.regtest.chain;
   browser = await launchBrowser();
-  const isServing = () => fetch(`${environment.webUrl}/status`).catch(() => false);
-  await waitUntil(isServing, { timeoutMs: 180_000 });
 });
 after(() => Promise.all([browser?.close(), environment?.stop()]));
 

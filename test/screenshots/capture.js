@@ -1,36 +1,41 @@
 // `npm run screenshots -- [FEATURE [SCENARIO...]]` runs the scenarios of scenarios/FEATURE.js and
 // writes screenshots/FEATURE/. A scenario is an exported async function of the phone.
+// HOLDFAST_APP_URL names a running `npm run dev` to use instead of starting one.
 import assert from 'node:assert/strict';
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { basename } from 'node:path';
 
+import { mapConcurrently } from '../../src/core/chain/map-concurrently.js';
 import { launchBrowser } from '../support/browser.js';
-import { serveDevEntry } from '../support/web-build.js';
+import { serveDevEntry } from '../support/dev-entry.js';
 import { openPhone } from './phone.js';
 
 const scenarioDirectory = new URL('scenarios/', import.meta.url);
-const [selectedFeature, ...selectedScenarios] = process.argv.slice(2);
+const [selectedFeature, ...selectedNames] = process.argv.slice(2);
 const features = selectedFeature
   ? [selectedFeature]
   : readdirSync(scenarioDirectory).map((fileName) => basename(fileName, '.js'));
+const scenarios = (await Promise.all(features.map(loadScenarios))).flat();
 
-const { appUrl, close: closeServer } = await serveDevEntry();
+const environment = process.env.HOLDFAST_APP_URL ? null : await serveDevEntry();
+const appUrl = process.env.HOLDFAST_APP_URL ?? environment.webUrl;
 const browser = await launchBrowser();
-
-for (const feature of features) {
-  const scenarios = await import(new URL(`${feature}.js`, scenarioDirectory));
-  mkdirSync(`screenshots/${feature}`, { recursive: true });
-  for (const [name, scenario] of Object.entries(scenarios)) {
-    if (selectedScenarios.length === 0 || selectedScenarios.includes(name)) {
-      await runScenario(feature, name, scenario);
-    }
-  }
+try {
+  await mapConcurrently(scenarios, availableParallelism(), runScenario);
+} finally {
+  await Promise.all([browser.close(), environment?.stop()]);
 }
 
-await browser.close();
-closeServer();
+async function loadScenarios(feature) {
+  const scenariosByName = await import(new URL(`${feature}.js`, scenarioDirectory));
+  return Object.entries(scenariosByName)
+    .filter(([name]) => selectedNames.length === 0 || selectedNames.includes(name))
+    .map(([name, scenario]) => ({ feature, name, scenario }));
+}
 
-async function runScenario(feature, name, scenario) {
+async function runScenario({ feature, name, scenario }) {
+  mkdirSync(`screenshots/${feature}`, { recursive: true });
   const getOutputPath = (fileName) => `screenshots/${feature}/${fileName}.png`;
   const phone = await openPhone({ browser, appUrl, locale: scenario.locale, getOutputPath });
   try {

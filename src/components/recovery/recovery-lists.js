@@ -12,7 +12,7 @@ import { useServices } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { ListRow } from '../common/list-row.js';
 import { Section } from '../common/section.js';
-import { AmountRow } from '../spending/amount-row.js';
+import { AmountRow } from '../common/amount-row.js';
 import { usePeerNames, useSpending } from '../spending/use-spending.js';
 import {
   describePeerRequest,
@@ -54,7 +54,7 @@ function LostChannelRow({ channel }) {
       status={status}
       amount={shownSat && formatNumber(shownSat)}
       caption={stage === 'open' && shownSat ? 'at most' : null}
-      isAmountMuted={stage === 'open'}
+      amountColor={stage === 'open' ? 'muted' : 'foreground'}
       label={[title, shownSat && formatSats(shownSat), status].filter(Boolean).join(', ')}
       onPress={hasFailed ? () => openPeerForm(peer ? `${peer.nodeId}@` : '') : undefined}
     />

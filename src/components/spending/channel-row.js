@@ -1,5 +1,5 @@
 import { useFormat } from '../../providers/format.js';
-import { AmountRow } from './amount-row.js';
+import { AmountRow } from '../common/amount-row.js';
 import { getChannelBalanceSat, useChannelStatus } from './channel-status.js';
 import { usePeerNames } from './use-spending.js';
 
@@ -17,7 +17,7 @@ export function ChannelRow({ channel, onPress }) {
       status={status}
       amount={formatNumber(balanceSat)}
       caption={`of ${formatNumber(channel.capacitySat)}`}
-      isAmountMuted={channel.state !== 'open'}
+      amountColor={channel.state === 'open' ? 'foreground' : 'muted'}
       label={`${peerName}, ${formatSats(balanceSat)}, ${status}`}
       onPress={onPress}
     />

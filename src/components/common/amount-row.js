@@ -1,13 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT } from '../../lib/metrics.js';
-import { IconBadge } from '../common/icon.js';
-import { PressTarget } from '../common/press-target.js';
-import { Text } from '../common/text.js';
+import { IconBadge } from './icon.js';
+import { PressTarget } from './press-target.js';
+import { Text } from './text.js';
 
-/** A badge, a title with its status, and an amount with its caption. */
-export function AmountRow(props) {
-  const { icon, color, title, status, amount, caption, isAmountMuted, label, onPress } = props;
+const LONG_AMOUNT_LENGTH = 13;
+const MAX_AMOUNT_FONT_SCALE = 1.3;
+
+/** A badge, a title with its status, and an amount with its caption. `label` names the row. */
+export function AmountRow({
+  icon,
+  color,
+  title,
+  status,
+  amount,
+  amountColor,
+  isAmountStruck = false,
+  caption,
+  label,
+  onPress,
+}) {
   const Container = onPress ? PressTarget : View;
   const pressProps = onPress && { onPress, pressedScale: 0.98 };
   return (
@@ -20,17 +33,21 @@ export function AmountRow(props) {
           </Text>
           <Text
             variant="button"
-            color={isAmountMuted ? 'muted' : 'foreground'}
-            maxFontSizeMultiplier={1.3}
+            color={amountColor}
+            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+            style={[
+              isAmountStruck && styles.struckAmount,
+              amount?.length > LONG_AMOUNT_LENGTH && styles.longAmount,
+            ]}
           >
             {amount}
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="caption" color="muted" style={styles.description}>
+          <Text variant="caption" color="muted" numberOfLines={3} style={styles.description}>
             {status}
           </Text>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
             {caption}
           </Text>
         </View>
@@ -48,6 +65,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
   description: { flex: 1 },
+  struckAmount: { textDecorationLine: 'line-through' },
+  longAmount: { fontSize: 12 },
 });
