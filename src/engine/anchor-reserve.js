@@ -31,6 +31,8 @@ export function createAnchorReserve({ storage, script, chain, records, sweeper }
     listConfirmedOutputs,
     listUnconfirmedOutputs,
     getBalanceSat,
+    /** The confirmed transactions whose reserve outputs the balance items include. */
+    listTxids: () => (table.get('outputs') ?? []).map(({ txid }) => txid),
     getTopUpOutput() {
       const amountSat = getAnchorReserveTopUpSat(getBalanceSat());
       return amountSat > 0 ? { script, amountSat } : null;
@@ -50,7 +52,7 @@ export function createAnchorReserve({ storage, script, chain, records, sweeper }
     allowRelease() {
       table.set('canRelease', true);
     },
-    /** Returns the reserve to Savings. Call it only while no anchor channel needs it. */
+    /** Returns the reserve to Savings. Call it only while no anchor channel needs it or is expected. */
     release() {
       if (!table.get('canRelease')) return;
       for (const output of listConfirmedOutputs()) {

@@ -127,7 +127,15 @@ export function createNode({ network, keys, rows, faults, host }) {
     // Only the manager lists an accepted channel that its peer has not funded yet.
     const channels = [...getSnapshot().channels, ...listLiveChannels(manager)];
     const needsReserve = ({ hasAnchors, state }) => hasAnchors && state !== 'closed';
-    if (!opening.hasOpenings() && !channels.some(needsReserve)) reserve.release();
+    const expectsChannel =
+      opening.hasOpenings() || peers.list().some(({ isApproved }) => isApproved);
+    if (!expectsChannel && !channels.some(needsReserve)) reserve.release();
+  }
+
+  function approvePeer(parameters) {
+    // A reserve that is funded from here on is this installation's own, not another phone's.
+    if (reserve.getBalanceSat() === 0) reserve.allowRelease();
+    peers.approvePeer(parameters);
   }
 
   const methods = {
@@ -153,7 +161,7 @@ export function createNode({ network, keys, rows, faults, host }) {
       sockets.readSocket(socketId, decodeBase64(data));
     },
     closeSocket: ({ socketId }) => sockets.closeSocket(socketId),
-    approvePeer: peers.approvePeer,
+    approvePeer,
     removePeer: peers.removePeer,
 
     beginChainSync: chainUpdates.beginChainSync,

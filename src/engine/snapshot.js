@@ -36,6 +36,7 @@ export function createSnapshot(context) {
       canSendSat: convertToSat(sumBy(liveChannels, 'canSendMsat')),
       inboundCapacitySat: convertToSat(sumBy(liveChannels, 'inboundMsat')),
       anchorReserveSat: reserve.getBalanceSat(),
+      anchorReserveTxids: reserve.listTxids(),
       items,
     },
     peers: peers

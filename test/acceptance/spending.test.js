@@ -68,6 +68,19 @@ test('a pasted node address is approved as the clean one', async () => {
   ]);
 });
 
+test('with a peer approved, the fee reserve is paid from Savings after the PIN', async () => {
+  const { services, runtime } = await renderApp({ wallet: { coinAmountsSat: [50_000] } });
+  await runtime.lightning.approvePeer(services.lightningPeers[0]);
+  navigate('/spending/node');
+
+  await press(/^Add a fee reserve/);
+  await press('Confirm with PIN');
+  await enterPin(TEST_PIN);
+  await press('Done');
+
+  expect(await screen.findByText('Fee reserve is confirming')).toBeOnTheScreen();
+});
+
 test('a scanned node address fills the field', async () => {
   const { services } = await renderApp({ wallet: {} });
   navigate('/spending/approve-peer');

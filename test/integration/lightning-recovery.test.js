@@ -130,6 +130,20 @@ test("a channel that the peer opened comes back through the peer's address", asy
   assertRecovered(wallet, formerTotalSat);
 });
 
+test('a fee reserve that never had a channel comes back when its peer is asked', async (context) => {
+  const network = await startRealWallet(context);
+  const { wallet, peer } = network;
+  await network.fundFeeReserve();
+  const formerTotalSat = wallet.getTotalSat();
+  await wallet.restoreAfterDataLoss();
+  await wallet.refreshUntil(() => wallet.getSpending().balanceSat > 0);
+
+  await wallet.lightning.recoverFromPeer(peer.address);
+  await network.mineUntilSpendingIsEmpty();
+
+  assertRecovered(wallet, formerTotalSat);
+});
+
 test('a second phone leaves the live channel and its fee reserve alone until the user agrees', async (context) => {
   const network = await startRealWallet(context);
   await network.openChannel(CHANNEL_SAT);

@@ -146,6 +146,29 @@ test('600 sats below the channel reserve count as balance and cannot be sent', a
   assert.deepEqual([canSendSat, channels[0].reserveSat], [0, 1000]);
 });
 
+test("a fee reserve paid from Savings is counted once, and admits a peer's anchor channel", async (context) => {
+  const network = await startRealWallet(context);
+  const totals = network.wallet.recordTotals();
+
+  const { feeSat } = await network.fundFeeReserve();
+  const channel = await network.acceptChannel({ amountSat: CHANNEL_SAT, pushSat: 0 });
+
+  assert.equal(channel.hasAnchors, true);
+  assert.deepEqual(totals, [SAVINGS_SAT, SAVINGS_SAT - feeSat]);
+});
+
+test('an unused fee reserve returns to Savings when its peer is removed', async (context) => {
+  const { wallet, peer, fundFeeReserve, mineUntilSpendingIsEmpty } = await startRealWallet(context);
+  await fundFeeReserve();
+  const totals = wallet.recordTotals();
+
+  await wallet.lightning.removePeer(peer.address);
+  await mineUntilSpendingIsEmpty();
+
+  assertOnlyFeesChanged(totals);
+  assertAllActivitiesAreTransfers(wallet);
+});
+
 test('Move to savings returns the channel and the fee reserve, counted once', async (context) => {
   const { wallet, openChannel, waitForClose, mineUntilSpendingIsEmpty } =
     await startRealWallet(context);

@@ -2,6 +2,7 @@ import { createNodeLightningNode } from '../../dev/lightning/node-lightning.js';
 import { createRegtestPeer } from '../../dev/lightning/regtest-peer.js';
 import { createSandbox } from '../../dev/sandbox.js';
 import { waitUntil } from '../../dev/wait-until.js';
+import { createSeedSigner } from '../../src/core/onchain/seed-signer.js';
 import { startSpendingWallet } from './spending.js';
 
 export const SAVINGS_SAT = 500_000;
@@ -42,6 +43,25 @@ export async function startRealWallet(context, peerOptions = {}) {
       await peer.openChannel({ nodeId, amountSat, pushSat });
       await wallet.mineBlocks(1);
       return waitUntilIdle();
+    },
+    /** Approves the peer and pays the fee reserve from Savings. Resolves with the payment's plan. */
+    async fundFeeReserve() {
+      const { hotWallet } = wallet.runtime;
+      await wallet.lightning.approvePeer(peer.address);
+      const { address, shortfallSat } = wallet.getSpending().feeReserve;
+      const plan = await hotWallet.planSend({
+        recipientAddress: address,
+        amountSat: shortfallSat,
+        feeRateSatVb: 4,
+      });
+      const signer = createSeedSigner({
+        vault: wallet.application.security.vault,
+        network: services.network,
+      });
+      await hotWallet.broadcastSigned(await hotWallet.signPlan(plan, signer));
+      await wallet.mineBlocks(1);
+      await wallet.refreshUntil(() => wallet.getSpending().feeReserve.shortfallSat === 0);
+      return plan;
     },
     async payPeer(amountSat) {
       const { invoice, paymentHash } = peer.createInvoice({ amountMsat: amountSat * 1000 });

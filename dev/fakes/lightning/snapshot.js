@@ -55,6 +55,7 @@ export function createFakeSnapshot({ model, settlement }) {
       canSendSat: sumField(channels, 'canSendSat'),
       inboundCapacitySat: sumField(channels, 'inboundSat'),
       anchorReserveSat: sumField(unspentReserves, 'valueSat'),
+      anchorReserveTxids: model.reserves.map(({ txid }) => txid),
       items,
     };
   }

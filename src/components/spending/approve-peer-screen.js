@@ -1,11 +1,7 @@
 import { useRouter } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import {
-  getAnchorReserveTopUpSat,
-  MAX_TOTAL_CAPACITY_SAT,
-  MIN_CHANNEL_SAT,
-} from '../../core/lightning/limits.js';
+import { MAX_TOTAL_CAPACITY_SAT, MIN_CHANNEL_SAT } from '../../core/lightning/limits.js';
 import { useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
@@ -15,15 +11,11 @@ import { ErrorNotice, Notice } from '../common/notice.js';
 import { Screen } from '../common/screen.js';
 import { GlassButton } from '../glass/glass-button.js';
 import { NodeUriField, useNodeUriForm } from './node-uri-field.js';
-import { useSpending } from './use-spending.js';
 
 export function ApprovePeerScreen() {
   const router = useRouter();
   const { lightning } = useRuntime();
   const { formatNumber, formatSats } = useFormat();
-  const hasFeeReserve = useSpending(
-    ({ breakdown }) => getAnchorReserveTopUpSat(breakdown.feeReserveSat) === 0,
-  );
   const approval = useAction(async (peer) => {
     await lightning.approvePeer(peer);
     router.dismissTo('/spending/node');
@@ -40,13 +32,6 @@ export function ApprovePeerScreen() {
       <NodeUriField form={form} />
       <ErrorNotice error={approval.error} />
       <FormerPeerWarning />
-      {!hasFeeReserve && (
-        <Notice
-          title="Most peers need a transfer first"
-          message="Their kind of channel is safe only with the fee reserve that your own transfer to Spending sets aside. Until then Holdfast accepts only channels without anchors."
-          onPress={() => router.navigate('/transfer')}
-        />
-      )}
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { Section } from '../common/section.js';
 import { Text } from '../common/text.js';
 import { useCopy } from '../common/use-copy.js';
 import { GlassButton } from '../glass/glass-button.js';
+import { FeeReserveNotice } from './fee-reserve-notice.js';
 import { NodeStatusNotice } from './node-status-notice.js';
 import { usePeerNames, useSpending } from './use-spending.js';
 
@@ -41,6 +42,7 @@ export function NodeScreen() {
       }
     >
       <NodeStatusNotice />
+      <FeeReserveNotice />
       {(nodeId || !isUnavailable) && <QrCode value={nodeId} label="QR code of your node id" />}
       {!!nodeId && <NodeId nodeId={nodeId} />}
       <ApprovedPeers />

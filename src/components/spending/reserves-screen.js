@@ -31,7 +31,7 @@ const RESERVE_FACTS = [
     color: 'onchain',
     title: 'Fee reserve',
     message:
-      'It pays to close a channel in time if its peer disappears. What is left returns to Savings after your last channel closes.',
+      'It pays to close a channel in time if its peer disappears. What is left returns to Savings once you have no channel and no approved peer.',
   },
 ];
 

@@ -102,7 +102,7 @@ export function MoveToSavingsScreen() {
         <Text variant="caption" color="muted" isCentered>
           A channel moves as a whole and then closes. The peer picks the fee.
           {hasFeeReserve &&
-            ' The fee reserve follows, less its own network fee, once your last channel has closed.'}
+            ' The fee reserve follows, less its own network fee, once you have no channel and no approved peer.'}
         </Text>
       )}
     </Screen>

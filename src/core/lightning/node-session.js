@@ -1,3 +1,4 @@
+import { getScriptAddress } from '../onchain/addresses.js';
 import { createSeedSigner } from '../onchain/seed-signer.js';
 import { createSerialQueue } from '../scheduling.js';
 import { readImportedPayments } from './backup-data.js';
@@ -5,6 +6,7 @@ import { createChannelFunding } from './channel-funding.js';
 import { createCoalescedTask } from './coalesced-task.js';
 import { loadRecovery } from './recovery/recovery.js';
 import { createReminderScheduler } from './reminders.js';
+import { getAnchorReserveScript } from './static-outputs.js';
 
 /**
  * Creates the node, which is not started yet, with everything that needs it or its keys, and
@@ -14,6 +16,7 @@ export async function openNodeSession(dependencies) {
   const { services, registry, vault, chain, hotWallet, state, emitter } = dependencies;
   const { network, database, clock } = services;
   const { installationId, keys } = await vault.getEngineSecrets();
+  state.setReserveAddress(getScriptAddress(getAnchorReserveScript(keys), network));
   const getSavingsScript = async () =>
     (await hotWallet.getChangeAddress({ addressType: 'p2wpkh' })).script;
 

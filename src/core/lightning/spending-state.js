@@ -8,8 +8,10 @@ import {
   sumBreakdown,
 } from './balance-breakdown.js';
 import { createCoalescedTask } from './coalesced-task.js';
+import { getAnchorReserveTopUpSat } from './limits.js';
 import { createPaymentHistory, createPaymentRecord } from './payment-history.js';
 import { describeRecovery, EMPTY_RECOVERY } from './recovery/recovery-state.js';
+import { createReservePaymentIndex, listUnseenReserveItems } from './reserve-payments.js';
 import { createSavingsView } from './savings-view.js';
 import { EMPTY_SUMMARY, readSummary, writeSummary } from './summary.js';
 
@@ -27,6 +29,7 @@ const INITIAL_STATE = {
   canSendSat: 0,
   inboundCapacitySat: 0,
   breakdown: EMPTY_BREAKDOWN,
+  feeReserve: { address: null, shortfallSat: 0, isConfirming: false },
   channels: [],
   activities: [],
   transfersByTxid: {},
@@ -40,6 +43,8 @@ export function createSpendingState({ database, hotWallet }) {
   const store = createStore(() => INITIAL_STATE);
   const history = createPaymentHistory();
   const savings = createSavingsView(hotWallet);
+  const listReservePayments = createReservePaymentIndex(hotWallet);
+  let reserveAddress = null;
   let summary = EMPTY_SUMMARY;
   let storedSummaryJson = null;
   let recovery = EMPTY_RECOVERY;
@@ -108,7 +113,13 @@ export function createSpendingState({ database, hotWallet }) {
   function publish(changes = {}) {
     const { channels, balances } = summary;
     const { view, items: recoveryItems, transfers } = describeRecovery(recovery, channels);
-    const items = [...balances.items, ...summary.departedItems, ...recoveryItems];
+    const reservePayments = listReservePayments(reserveAddress);
+    const reserveItems = listUnseenReserveItems({
+      payments: reservePayments,
+      anchorReserveTxids: balances.anchorReserveTxids,
+      blockHeight: changes.blockHeight ?? store.getState().blockHeight,
+    });
+    const items = [...balances.items, ...summary.departedItems, ...recoveryItems, ...reserveItems];
     const breakdown = computeBalanceBreakdown({ items, channels, savings });
     const getClosingSat = (channel) =>
       items
@@ -122,13 +133,18 @@ export function createSpendingState({ database, hotWallet }) {
       canSendSat: balances.canSendSat,
       inboundCapacitySat: balances.inboundCapacitySat,
       breakdown,
+      feeReserve: {
+        address: reserveAddress,
+        shortfallSat: getAnchorReserveTopUpSat(balances.anchorReserveSat),
+        isConfirming: reserveItems.length > 0,
+      },
       channels: channels
         .filter(({ state }) => state !== 'closed')
         .map((channel) => ({
           ...channel,
           closingSat: channel.state === 'closing' ? getClosingSat(channel) : 0,
         })),
-      transfersByTxid: { ...transfers, ...listTransfers(summary) },
+      transfersByTxid: { ...transfers, ...listTransfers(summary, reservePayments) },
       approvedPeers: summary.peers.filter(({ isApproved }) => isApproved),
       recovery: view,
     });
@@ -154,6 +170,10 @@ export function createSpendingState({ database, hotWallet }) {
     removeDepartedItems,
     publish,
     getSummary: () => summary,
+    setReserveAddress(address) {
+      reserveAddress = address;
+      publish();
+    },
     setRecovery(updatedRecovery) {
       recovery = updatedRecovery;
       publish();
@@ -164,8 +184,9 @@ export function createSpendingState({ database, hotWallet }) {
   };
 }
 
-function listTransfers({ channels, savingsTxids }) {
+function listTransfers({ channels, savingsTxids }, reservePayments) {
   const transfers = {};
+  for (const { txidOrHash } of reservePayments) transfers[txidOrHash] = { direction: 'toSpending' };
   for (const txid of savingsTxids) transfers[txid] = { direction: 'toSavings' };
   for (const { isOutbound, capacitySat, fundingTxid, closingTxid } of channels) {
     if (isOutbound && fundingTxid)

@@ -126,7 +126,7 @@ export async function startingAndOffline(phone) {
 }
 
 export async function node(phone) {
-  await phone.setUpWallet();
+  await phone.setUpWallet({ coinAmountsSat: [50_000] });
   await phone.navigate('/spending/node');
   await phone.capture('node');
   await phone.press('Approve a peer');
@@ -138,6 +138,12 @@ export async function node(phone) {
   await phone.press('Approve');
   await phone.waitForText('Connected');
   await phone.capture('node-approved');
+  await phone.press(/^Add a fee reserve/);
+  await phone.capture('fee-reserve-review');
+  await phone.press('Confirm with PIN');
+  await phone.enterPin();
+  await phone.press('Done');
+  await phone.capture('fee-reserve-confirming');
 }
 
 export async function recovery(phone) {

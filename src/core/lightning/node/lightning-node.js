@@ -9,7 +9,14 @@ const EMPTY_SNAPSHOT = {
   blockHeight: null,
   routing: { status: 'idle', progress: 0 },
   channels: [],
-  balances: { totalSat: 0, canSendSat: 0, inboundCapacitySat: 0, anchorReserveSat: 0, items: [] },
+  balances: {
+    totalSat: 0,
+    canSendSat: 0,
+    inboundCapacitySat: 0,
+    anchorReserveSat: 0,
+    anchorReserveTxids: [],
+    items: [],
+  },
   peers: [],
 };
 

@@ -91,10 +91,15 @@ export async function loadRecovery(dependencies) {
   async function releaseAnchorReserve() {
     const channels = getLostChannels().filter(({ stage }) => stage !== 'unfunded');
     const isAbandoned = ({ isApproved, isFinal }) => isApproved || isFinal;
-    const isReleased = channels.every(({ isReserveReleased }) => isReserveReleased);
+    // A reserve can also have been funded for a peer that never opened its channel.
+    const peers = recovery.peers.filter(({ isApproved }) => isApproved);
+    const isReleased = [...channels, ...peers].every(({ isReserveReleased }) => isReserveReleased);
     if (isReleased || !channels.every(isAbandoned)) return;
     await node.releaseAnchorReserve();
     for (const channel of channels) await updateChannel(channel, { isReserveReleased: true });
+    await update((current) =>
+      updatePeers(current, ({ isApproved }) => isApproved, { isReserveReleased: true }),
+    );
   }
 
   async function runCheck() {
