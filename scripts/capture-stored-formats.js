@@ -18,7 +18,8 @@ const { services } = application;
 
 await openChannel(100_000);
 await payPeer(4200);
-await application.settings.update({ fiatCode: 'EUR', quickPayEnabled: true });
+await application.settings.update({ fiatCode: 'EUR' });
+await runtime.quickPay.updateSettings({ quickPayEnabled: true }, { isPinVerified: true });
 await pairFakeDevice({ ...runtime, ...services, name: 'Cold storage' });
 
 const { activities, utxos } = runtime.hotWallet.store.getState();

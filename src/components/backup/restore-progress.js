@@ -4,9 +4,11 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { HOT_WALLET_ID } from '../../core/constants.js';
 import { useIsOffline, useRuntime } from '../../providers/application.js';
 import { useFormat } from '../../providers/format.js';
 import { useAction } from '../../providers/use-action.js';
+import { useActivities, useBalances } from '../../providers/wallet-data.js';
 import { Notice } from '../common/notice.js';
 import { ProgressBar } from '../common/progress-bar.js';
 import { useHotWalletRecord } from './use-hot-wallet-record.js';
@@ -18,13 +20,14 @@ export function RestoreProgress() {
   const { formatNumber } = useFormat();
   const record = useHotWalletRecord();
   const scan = useStore(hotWallet.store, (state) => state.scan);
-  const isEmpty = useStore(hotWallet.store, (state) => state.activities.length === 0);
+  const isEmpty = useActivities(HOT_WALLET_ID).length === 0;
+  const { lightningBalanceSat } = useBalances();
   const isOffline = useIsOffline();
   const retry = useAction(refresh);
 
   if (record?.origin !== 'restored') return null;
   if (scan.status === 'complete') {
-    if (!isEmpty) return null;
+    if (!isEmpty || lightningBalanceSat > 0) return null;
     return (
       <Notice
         icon={Search}

@@ -53,7 +53,7 @@ export function RecipientCard({ note, children }) {
       {!!note && (
         <View accessible style={styles.field}>
           <Text variant="caption" color="muted">
-            Their note
+            Note in the request
           </Text>
           <Text>{note}</Text>
         </View>

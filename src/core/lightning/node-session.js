@@ -3,7 +3,7 @@ import { createSeedSigner } from '../onchain/seed-signer.js';
 import { createSerialQueue } from '../scheduling.js';
 import { readImportedPayments } from './backup-data.js';
 import { createChannelFunding } from './channel-funding.js';
-import { createCoalescedTask } from './coalesced-task.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { loadRecovery } from './recovery/recovery.js';
 import { createReminderScheduler } from './reminders.js';
 import { getAnchorReserveScript } from './static-outputs.js';

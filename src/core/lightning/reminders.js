@@ -1,4 +1,4 @@
-import { createCoalescedTask } from './coalesced-task.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { DISPUTE_DELAY_BLOCKS } from './limits.js';
 
 export const BLOCK_INTERVAL_MS = 10 * 60_000;

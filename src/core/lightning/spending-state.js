@@ -7,7 +7,7 @@ import {
   listDepartedItems,
   sumBreakdown,
 } from './balance-breakdown.js';
-import { createCoalescedTask } from './coalesced-task.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { getAnchorReserveTopUpSat } from './limits.js';
 import { createPaymentHistory, createPaymentRecord } from './payment-history.js';
 import { describeRecovery, EMPTY_RECOVERY } from './recovery/recovery-state.js';

@@ -1,4 +1,4 @@
-import { createCoalescedTask } from '../lightning/coalesced-task.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { GAP_LIMIT, getChainKey } from './address-book.js';
 import { createAddressScanner } from './address-scanner.js';
 import { createServerChecks } from './server-checks.js';

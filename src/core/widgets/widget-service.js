@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createCoalescedTask } from '../lightning/coalesced-task.js';
+import { createCoalescedTask } from '../coalesced-task.js';
 import { decodeRecord, encodeRecord } from '../storage/records.js';
 import { addFeeSample, getIntervalRates, isGoodTimeToSend } from './fee-history.js';
 

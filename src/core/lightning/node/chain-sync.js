@@ -1,6 +1,6 @@
 import { WalletError } from '../../errors.js';
 import { createSerialQueue } from '../../scheduling.js';
-import { createCoalescedTask } from '../coalesced-task.js';
+import { createCoalescedTask } from '../../coalesced-task.js';
 import { createChainReader } from './chain-reader.js';
 
 /** With an older view of the chain, the node could accept an HTLC that has already expired. */

@@ -1,7 +1,7 @@
 import { HOT_WALLET_ID } from '../../constants.js';
 import { WalletError } from '../../errors.js';
 import { createSerialQueue } from '../../scheduling.js';
-import { createCoalescedTask } from '../coalesced-task.js';
+import { createCoalescedTask } from '../../coalesced-task.js';
 import { listStaticOutputScripts } from '../static-outputs.js';
 import { findClosedChannels, findTaggedChannels } from './channel-search.js';
 import { createChannelSweeper } from './channel-sweep.js';
