@@ -160,5 +160,5 @@ test('Home warns when the server has stopped following the chain', async () => {
 
   sandbox.fakeLightning.stallServer();
 
-  expect(await screen.findByText("Spending isn't being guarded")).toBeOnTheScreen();
+  expect(await screen.findByText('Spending isn’t being guarded')).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ export function ActivityDetailScreen() {
       <EmptyState
         icon={SearchX}
         title="Payment not found"
-        message="It is not in this wallet's history. Go back to see your activity."
+        message="It is not in this wallet’s history. Go back to see your activity."
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ export function AmountDisplay({ amountSat, direction, color, size, caption, labe
   return (
     <View style={styles.display}>
       <LargeAmount text={text} unit={unit} color={color} size={size} label={label} />
-      <Text variant="label" color="muted" isCentered>
+      <Text variant="label" color="muted" isCentered maxFontSizeMultiplier={1.5}>
         {caption ?? formatFiat(amountSat)}
       </Text>
     </View>

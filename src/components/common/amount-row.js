@@ -6,6 +6,8 @@ import { PressTarget } from './press-target.js';
 import { Text } from './text.js';
 
 const LONG_AMOUNT_LENGTH = 13;
+// The title and the amount share a line, so they grow less than other text.
+const MAX_TITLE_FONT_SCALE = 1.5;
 const MAX_AMOUNT_FONT_SCALE = 1.3;
 
 /** A badge, a title with its status, and an amount with its caption. `label` names the row. */
@@ -28,7 +30,12 @@ export function AmountRow({
       <IconBadge icon={icon} color={color} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Text variant="row" numberOfLines={1} style={styles.description}>
+          <Text
+            variant="row"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.description}
+          >
             {title}
           </Text>
           <Text

@@ -21,13 +21,15 @@ export function DetailRow({ label, value, color, icon = ChevronRight, onPress, .
       {...pressProps}
       {...props}
     >
-      <Text variant="label" color="muted" style={styles.label}>
+      <Text variant="label" color="muted">
         {label}
       </Text>
-      <Text variant="label" color={color} style={styles.value}>
-        {value}
-      </Text>
-      {onPress && <Icon icon={icon} size={17} />}
+      <View style={styles.value}>
+        <Text variant="label" color={color} style={styles.valueText}>
+          {value}
+        </Text>
+        {onPress && <Icon icon={icon} size={17} />}
+      </View>
     </Container>
   );
 }
@@ -47,7 +49,21 @@ export function CopyRow({ label, text }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 52, paddingVertical: 10 },
-  label: { maxWidth: '55%', marginRight: 8 },
-  value: { flex: 1, textAlign: 'right' },
+  // The value moves below the label when one line cannot hold both.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 14,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
+  valueText: { flexShrink: 1, textAlign: 'right' },
 });

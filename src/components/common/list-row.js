@@ -35,7 +35,13 @@ export function ListRow({
         )}
       </View>
       {!!value && (
-        <Text variant="label" color="muted" numberOfLines={2} style={styles.value}>
+        <Text
+          variant="label"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.value}
+        >
           {value}
         </Text>
       )}

@@ -26,6 +26,7 @@ export function SegmentedControl({ options, value, onChange }) {
               color={isSelected ? 'background' : 'foreground'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {option.label}

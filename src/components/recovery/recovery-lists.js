@@ -91,7 +91,7 @@ export function PeerSourceList() {
         title="Import your backup file"
         onPress={() => router.replace('/settings/backup')}
       />
-      <ListRow icon={Plug} title="Enter the peer's address" onPress={() => openPeerForm('')} />
+      <ListRow icon={Plug} title="Enter the peer’s address" onPress={() => openPeerForm('')} />
     </Section>
   );
 }

@@ -18,7 +18,7 @@ import { LostChannelList, PeerSourceList } from './recovery-lists.js';
 import { isInProgress, needsConsent } from './recovery-status.js';
 
 const UNSEEN_CHANNEL_MESSAGE =
-  "A channel that a peer opened to you may still hold funds. Your 12 words can't show it, so ask that peer below.";
+  'A channel that a peer opened to you may still hold funds. Your 12 words can’t show it, so ask that peer below.';
 
 const HEADINGS = {
   searching: {
@@ -28,7 +28,7 @@ const HEADINGS = {
   consent: {
     title: 'Recover your Spending',
     message:
-      "A channel can't move to a new phone. Holdfast asks its peer to close it, then moves your balance to Savings, less network fees.",
+      'A channel can’t move to a new phone. Holdfast asks its peer to close it, then moves your balance to Savings, less network fees.',
   },
   progress: {
     title: 'Recovering',

@@ -28,7 +28,7 @@ export function describePeerRequest(peer) {
 }
 
 function describeRequest({ errorCode, requestedAtMs }, requestedText) {
-  if (errorCode === 'RECOVERY_ADDRESS_UNKNOWN') return "Needs the peer's address";
-  if (errorCode) return "Can't reach the peer · still trying";
+  if (errorCode === 'RECOVERY_ADDRESS_UNKNOWN') return 'Needs the peer’s address';
+  if (errorCode) return 'Can’t reach the peer · still trying';
   return requestedAtMs === null ? 'Contacting the peer' : requestedText;
 }

@@ -34,7 +34,7 @@ export function FeeReserveNotice() {
       icon={Anchor}
       color="onchain"
       title="Add a fee reserve"
-      message={`Most peers' channels need ${formatSats(shortfallSat)} from Savings set aside. They stay yours.`}
+      message={`Most peers’ channels need ${formatSats(shortfallSat)} from Savings set aside. They stay yours.`}
       onPress={() => openPayment({ text, walletId: HOT_WALLET_ID })}
     />
   );

@@ -51,8 +51,8 @@ function StalledServerNotice() {
     <Notice
       icon={CircleAlert}
       color="destructive"
-      title="Spending isn't being guarded"
-      message="Your server has no recent blocks. Change it, or check your phone's date."
+      title="Spending isn’t being guarded"
+      message="Your server has no recent blocks. Change it, or check your phone’s date."
       onPress={() => router.navigate('/settings/server')}
     />
   );

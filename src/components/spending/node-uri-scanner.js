@@ -17,7 +17,7 @@ export function NodeUriScanner({ onScan }) {
     return (
       <Notice
         icon={CameraOff}
-        title="The camera didn't start"
+        title="The camera didn’t start"
         message="Paste the address instead."
       />
     );
@@ -35,7 +35,7 @@ export function NodeUriScanner({ onScan }) {
   return (
     <View style={styles.scanner}>
       <Viewfinder
-        hint="Point at the node's QR code"
+        hint="Point at the node’s QR code"
         isActive={permission === 'granted'}
         isTorchOn={false}
         onScan={onScan}

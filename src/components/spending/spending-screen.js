@@ -68,7 +68,7 @@ export function SpendingScreen() {
           <ListRow
             leading={<IconBadge icon={Lock} />}
             title="Reserves"
-            subtitle={`${formatSats(reservedSat)} that you can't send`}
+            subtitle={`${formatSats(reservedSat)} that you can’t send`}
             onPress={() => router.navigate('/spending/reserves')}
           />
         )}
@@ -99,7 +99,7 @@ function CapacityNotice() {
     return (
       <Notice
         title="Nothing to send yet"
-        message={`The first ${formatSats(reserveSat)} stay in the channel as its reserve. They're still yours, and you can send what comes on top.`}
+        message={`The first ${formatSats(reserveSat)} stay in the channel as its reserve. They’re still yours, and you can send what comes on top.`}
       />
     );
   }

@@ -44,7 +44,7 @@ export function ForceCloseScreen() {
     {
       icon: Clock,
       title: `It takes ${formatBlockDuration(delayBlocks)}`,
-      message: "The funds are locked until then. This can't be undone.",
+      message: 'The funds are locked until then. This can’t be undone.',
     },
     {
       icon: Coins,
@@ -52,12 +52,12 @@ export function ForceCloseScreen() {
       message:
         close.costSat === null
           ? 'It pays network fees now, and again when the wait ends.'
-          : `About ${formatSats(close.costSat)} at today's network fees, and more if they rise before it ends.`,
+          : `About ${formatSats(close.costSat)} at today’s network fees, and more if they rise before it ends.`,
     },
     {
       icon: Smartphone,
       title: 'Keep this phone until then',
-      message: "Your 12 words alone can't collect these funds while they are locked.",
+      message: 'Your 12 words alone can’t collect these funds while they are locked.',
     },
   ];
   return (

@@ -21,7 +21,7 @@ export function IneligibleCoinsNotice({ limits: { legacySat, unconfirmedSat } })
       {legacySat > 0 && (
         <Notice
           title={`${formatSats(legacySat)} are on Legacy addresses`}
-          message="Those can't open a channel safely. Send them to a SegWit address of your own first."
+          message="Those can’t open a channel safely. Send them to a SegWit address of your own first."
         />
       )}
     </View>

@@ -29,8 +29,8 @@ export function PeerScreen() {
   return (
     <Screen title="Peer">
       <Text color="muted">
-        Your payments travel through this node. It sees their amounts and your IP address, and
-        can&apos;t spend your funds.
+        Your payments travel through this node. It sees their amounts and your IP address, and can’t
+        spend your funds.
       </Text>
       <Section title="Well-known nodes" hasDividers>
         {lightningPeers.map((peer) => (

@@ -134,10 +134,10 @@ function ChannelTerms({ quote: { channelReserveSat, feeReserveSat }, peerName })
         icon={CalendarClock}
         title={
           feeEstimate
-            ? `At today's fees, closing costs up to ${formatSats(getMaxClosingFeeSat(feeEstimate))}`
+            ? `At today’s fees, closing costs up to ${formatSats(getMaxClosingFeeSat(feeEstimate))}`
             : 'Closing costs another network fee'
         }
-        message={`Until then about ${formatSats(channelReserveSat + feeReserveSat)} stay yours as reserves, but can't be sent. Open Holdfast at least every ${getCheckIntervalDays()} days.`}
+        message={`Until then about ${formatSats(channelReserveSat + feeReserveSat)} stay yours as reserves, but can’t be sent. Open Holdfast at least every ${getCheckIntervalDays()} days.`}
       />
     </>
   );

@@ -50,7 +50,7 @@ export function TransferFailure({ error, onRetry }) {
         {!!peerMessage && (
           <GlassCard accessible>
             <Text variant="caption" color="muted">
-              The peer&apos;s own words, not Holdfast&apos;s
+              The peer’s own words, not Holdfast’s
             </Text>
             <Text variant="caption">{peerMessage}</Text>
           </GlassCard>

@@ -26,7 +26,7 @@ const FACTS = [
     color: 'lightning',
     title: 'If you lose this phone',
     message:
-      "Your 12 words bring Spending back, but only in Holdfast and only if the peer can be reached. Keep what you can't afford to lose in Savings.",
+      'Your 12 words bring Spending back, but only in Holdfast and only if the peer can be reached. Keep what you can’t afford to lose in Savings.',
   },
 ];
 

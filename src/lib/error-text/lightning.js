@@ -5,11 +5,11 @@ const NODE_URI_HINT = 'It has the form node id@host:port.';
 
 const engineText = {
   LIGHTNING_UNAVAILABLE: {
-    title: "Spending isn't running",
+    title: 'Spending isn’t running',
     message: 'Savings still works. Open Spending to try again.',
   },
   ENGINE_UNSUPPORTED: {
-    title: "Spending can't run on this phone",
+    title: 'Spending can’t run on this phone',
     message:
       'On an iPhone, exclude Holdfast from Lockdown Mode. On Android, update Android System WebView. Savings still works.',
   },
@@ -18,7 +18,7 @@ const engineText = {
     message: 'Holdfast tries again every minute. Savings still works.',
   },
   ENGINE_STORAGE_FAILED: {
-    title: "Spending can't save",
+    title: 'Spending can’t save',
     message: 'It has paused to keep your funds safe. Free up some space on this phone.',
   },
   ENGINE_INTERRUPTED: {
@@ -28,12 +28,12 @@ const engineText = {
   INSTALLATION_MISMATCH: {
     title: 'Spending was copied from another phone',
     message:
-      "Using a copy could lose its funds, so Holdfast won't. Wipe this wallet and restore your 12 words to recover them.",
+      'Using a copy could lose its funds, so Holdfast won’t. Wipe this wallet and restore your 12 words to recover them.',
   },
   CHAIN_NOT_SYNCED: {
     title: 'Spending is catching up',
     message:
-      "It needs the latest blocks first. If this lasts, check your connection, your phone's date and the server in Settings.",
+      'It needs the latest blocks first. If this lasts, check your connection, your phone’s date and the server in Settings.',
   },
   ROUTING_NOT_READY: {
     title: 'Still getting ready',
@@ -42,7 +42,7 @@ const engineText = {
   },
   INVOICE_AMOUNT_REQUIRED: {
     title: 'Enter an amount',
-    message: "This invoice doesn't name one.",
+    message: 'This invoice doesn’t name one.',
   },
   INVOICE_WRONG_NETWORK: {
     title: 'This invoice is for another network',
@@ -57,30 +57,30 @@ const engineText = {
 const peerText = {
   PEER_OFFLINE: {
     title: 'Peer offline',
-    message: "The other side of your channel isn't answering. Nothing left your wallet.",
+    message: 'The other side of your channel isn’t answering. Nothing left your wallet.',
   },
   PEER_UNREACHABLE: {
-    title: "Can't reach this peer",
-    message: "It's offline, or its address has changed. Nothing left your wallet.",
+    title: 'Can’t reach this peer',
+    message: 'It’s offline, or its address has changed. Nothing left your wallet.',
   },
   NODE_URI_EMPTY: { title: 'Enter a node address', message: NODE_URI_HINT },
   NODE_URI_TOO_LONG: { title: 'This is too long for a node address', message: NODE_URI_HINT },
   NODE_ID_INVALID: {
-    title: "The node id isn't valid",
+    title: 'The node id isn’t valid',
     message: 'A node address starts with 66 letters and digits. Check that you copied all of it.',
   },
   NODE_ID_IS_OWN: {
     title: 'This is your own node id',
-    message: "Enter the other node's address.",
+    message: 'Enter the other node’s address.',
   },
   NODE_ADDRESS_MISSING: { title: 'The host is missing', message: NODE_URI_HINT },
   NODE_ADDRESS_INVALID: {
-    title: "The host or port isn't valid",
+    title: 'The host or port isn’t valid',
     message: 'After the @ comes a name or IP address, then a colon and the port.',
   },
   NODE_ADDRESS_TOR: {
-    title: "Holdfast can't reach Tor addresses",
-    message: "Use the node's regular internet address.",
+    title: 'Holdfast can’t reach Tor addresses',
+    message: 'Use the node’s regular internet address.',
   },
 };
 
@@ -109,8 +109,8 @@ const channelText = {
         ? `It takes channels of at least ${formatSats(minimumSat)}.`
         : 'It takes only larger channels.',
       tooLarge: 'It takes only smaller channels.',
-      busy: "It can't take a new channel right now. Try again later.",
-      terms: "It doesn't accept the terms that keep a phone wallet safe. Choose another peer.",
+      busy: 'It can’t take a new channel right now. Try again later.',
+      terms: 'It doesn’t accept the terms that keep a phone wallet safe. Choose another peer.',
       other: 'Try another amount or another peer.',
     };
     return {
@@ -119,11 +119,11 @@ const channelText = {
     };
   },
   CHANNEL_TERMS_UNACCEPTABLE: {
-    title: "This peer's terms aren't safe",
+    title: 'This peer’s terms aren’t safe',
     message: 'Holdfast declined them. Choose another peer. Nothing left your wallet.',
   },
   FUNDING_TRANSACTION_INVALID: {
-    title: "The transfer didn't pass its checks",
+    title: 'The transfer didn’t pass its checks',
     message: 'Nothing left your wallet. Try again.',
   },
   CHANNEL_NOT_FOUND: {
@@ -132,7 +132,7 @@ const channelText = {
   },
   CHANNEL_STATE_OUTDATED: {
     title: 'Only the peer can close this channel',
-    message: "This phone's record of it is out of date, and using it would lose the funds.",
+    message: 'This phone’s record of it is out of date, and using it would lose the funds.',
   },
   CLOSING_FEE_EXCEEDED: {
     title: 'Network fees have risen',
@@ -159,15 +159,15 @@ const recoveryText = {
       'Connecting makes it close your earlier channels, even on another phone. Open Spending and recover them first, or choose another peer.',
   },
   RECOVERY_ADDRESS_UNKNOWN: {
-    title: "This peer's address is needed",
+    title: 'This peer’s address is needed',
     message: 'Import your backup file, or enter its node address.',
   },
   RECOVERY_FAILED: {
-    title: "Recovery couldn't finish its check",
+    title: 'Recovery couldn’t finish its check',
     message: 'Your funds are where they were. Holdfast tries again by itself.',
   },
   LIGHTNING_BACKUP_INVALID: {
-    title: "This backup file can't be read",
+    title: 'This backup file can’t be read',
     message: 'Its Spending data is damaged or comes from a newer Holdfast. Nothing was changed.',
   },
 };

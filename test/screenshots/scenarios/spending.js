@@ -177,7 +177,7 @@ export async function recovery(phone) {
   await mineBlocks(phone, 1);
   await phone.waitForText('Back in Savings');
   await phone.capture('recovery-complete');
-  await phone.press("Enter the peer's address");
+  await phone.press('Enter the peer’s address');
   await phone.capture('recovery-peer');
 }
 
