@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { yieldToEventLoop } from '../scheduling.js';
+import { yieldToEventLoop } from './scheduling.js';
 import { createCoalescedTask } from './coalesced-task.js';
 
 test('calls during a run share one later run', async () => {
