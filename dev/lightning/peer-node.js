@@ -53,7 +53,7 @@ export function createPeerNode({ chain, name, ...configOptions }) {
   );
   const noLookup = ldk.Option_UtxoLookupZ.constructor_none();
   const gossipSync = ldk.P2PGossipSync.constructor_new(graph, noLookup, logger);
-  const seenBlocks = [chain.getBlock(chain.getTip().height)];
+  const connectedBlocks = [chain.getBlock(chain.getTip().height)];
 
   function confirmBlock({ header, height, txids }) {
     // A block with only its coinbase concerns no channel.
@@ -71,17 +71,17 @@ export function createPeerNode({ chain, name, ...configOptions }) {
   function followChain() {
     const tip = chain.getBlock(chain.getTip().height);
     while (
-      seenBlocks.length > 1 &&
-      chain.getBlock(seenBlocks.at(-1).height).hash !== seenBlocks.at(-1).hash
+      connectedBlocks.length > 1 &&
+      chain.getBlock(connectedBlocks.at(-1).height).hash !== connectedBlocks.at(-1).hash
     ) {
-      for (const txid of seenBlocks.pop().txids.map(decodeTxid)) {
+      for (const txid of connectedBlocks.pop().txids.map(decodeTxid)) {
         monitors.unconfirmTransaction(txid);
         manager.as_Confirm().transaction_unconfirmed(txid);
       }
     }
-    for (let height = seenBlocks.at(-1).height + 1; height <= tip.height; height++) {
-      seenBlocks.push(chain.getBlock(height));
-      confirmBlock(seenBlocks.at(-1));
+    for (let height = connectedBlocks.at(-1).height + 1; height <= tip.height; height++) {
+      connectedBlocks.push(chain.getBlock(height));
+      confirmBlock(connectedBlocks.at(-1));
     }
     monitors.updateBestBlock(hexToBytes(tip.header), tip.height);
     manager.as_Confirm().best_block_updated(hexToBytes(tip.header), tip.height);

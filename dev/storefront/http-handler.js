@@ -24,7 +24,7 @@ export function createStorefrontHandler({ orders }) {
 function renderPage(products) {
   const buttons = products.map(
     ({ id, title, amountSat }) =>
-      `<button onclick="placeOrder('${id}')">${title}<small>${amountSat} sats</small></button>`,
+      `<button onclick="submitOrder('${id}')">${title}<small>${amountSat} sats</small></button>`,
   );
   return `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -38,7 +38,7 @@ function renderPage(products) {
 ${buttons.join('\n')}
 <p role="status"></p>
 <script>
-  async function placeOrder(productId) {
+  async function submitOrder(productId) {
     const response = await fetch('/storefront/orders/' + productId, { method: 'POST' });
     const order = await response.json();
     document.querySelector('p').textContent = 'Order ' + order.invoiceId;

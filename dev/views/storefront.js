@@ -33,7 +33,7 @@ export function createStorefrontView({ orders }) {
 
     const postOrder = (order) => onMessage({ data: JSON.stringify(order), senderUrl: origin });
 
-    async function placeOrder(product) {
+    async function submitOrder(product) {
       const order = await orders.createOrder(product.id);
       showCheckout({ product, order });
       postOrder(order);
@@ -67,7 +67,7 @@ export function createStorefrontView({ orders }) {
                 title={product.title}
                 subtitle={formatSats(product.amountSat)}
                 leading={<IconBadge icon={Gift} color="onchain" />}
-                onPress={() => placeOrder(product).catch(onLoadError)}
+                onPress={() => submitOrder(product).catch(onLoadError)}
               />
             ))}
           </Section>

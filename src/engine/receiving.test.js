@@ -104,7 +104,7 @@ test('a payment above any one channel arrives in parts', async (t) => {
   assert.equal((await wallet.node.listPayments()).length, 1);
 });
 
-test('L8: 600 sats under a 1,000-sat reserve are a balance that cannot be sent', async (t) => {
+test('600 sats under a 1,000-sat reserve are a balance that cannot be sent', async (t) => {
   const { wallet, peer, channel, waitUntilIdle } = await createReceivingNetwork(t);
 
   await peer.pay(await wallet.node.createInvoice({ amountMsat: 600_000 }));

@@ -59,7 +59,7 @@ test('a payment to the peer succeeds, with its preimage and no fee', async (t) =
   assert.deepEqual(await wallet.node.listPayments(), [payment]);
 });
 
-test('L2: an invoice for 41,250 msat is paid exactly', async (t) => {
+test('an invoice for 41,250 msat is paid exactly', async (t) => {
   const { wallet, peer } = await createFundedNetwork(t);
   const request = peer.createInvoice({ amountMsat: 41_250 });
 
@@ -231,7 +231,7 @@ test('a payment right after the start waits for the connection', async (t) => {
   assert.equal((await wallet.pay(peer.createInvoice({ amountMsat: 1000 }))).status, 'succeeded');
 });
 
-test('L4: a payment that settles after 90 s is pending throughout and debited once', async (t) => {
+test('a payment that settles after 90 s is pending throughout and debited once', async (t) => {
   const network = await createFundedNetwork(t);
   const { wallet, peer, clock } = network;
   const request = await startHeldPayment(network);
@@ -246,7 +246,7 @@ test('L4: a payment that settles after 90 s is pending throughout and debited on
   assert.equal(getLocalSat(wallet), 80_000);
 });
 
-test('L5: a failure that arrives after a restart returns the amount', async (t) => {
+test('a failure that arrives after a restart returns the amount', async (t) => {
   const network = await createFundedNetwork(t);
   const { wallet, peer } = network;
   const { paymentHash } = await startHeldPayment(network);

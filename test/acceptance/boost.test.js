@@ -56,7 +56,7 @@ test('a custom rate that cannot replace the payment is refused with the minimum'
   expect(queryButton('Confirm with PIN')).toBeDisabled();
 });
 
-test('C4: the recipient’s amount falls only with consent', async () => {
+test('the recipient’s amount falls only with consent', async () => {
   const app = await openBoost({ isMax: true });
   await enterCustomFeeRate('10');
   await screen.findByLabelText('Recipient gets, 98,900 sats');
@@ -79,7 +79,7 @@ test('a rate that takes more from the recipient asks for consent again', async (
   expect(queryButton('Confirm with PIN')).toBeDisabled();
 });
 
-test('C5: boosting an incoming payment shows the package rate', async () => {
+test('boosting an incoming payment shows the package rate', async () => {
   const app = await renderApp({ wallet: {} });
   await act(() => fundWallet(app, 50_000, { isConfirmed: false }));
   await press(/\+50,000 sats, Pending/);

@@ -26,7 +26,7 @@ test('acceptance check 7: with 4,000 of 5,000 spent, 2,000 asks for the PIN', as
   expect(app.sandbox.fakeLightning.paymentAttempts).toHaveLength(1);
 });
 
-test('L2: 41,250 msat is paid exactly, and reads and counts as 42 sats', async () => {
+test('41,250 msat is paid exactly, and reads and counts as 42 sats', async () => {
   const app = await renderWithQuickPay();
   await pasteInvoice(app, { amountMsat: 41_250 });
   await press('Pay 42 sats');

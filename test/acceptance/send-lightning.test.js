@@ -59,7 +59,7 @@ test('the engine is held to the fee limit that Review shows', async () => {
   expect(fakeLightning.paymentAttempts).toMatchObject([{ maxFeeMsat: 92_000 }]);
 });
 
-test('L1: an invoice with no amount asks for one', async () => {
+test('an invoice with no amount asks for one', async () => {
   const { listPaidMsat } = await openReview({});
   await pressKeys('750');
   await press('Review');
@@ -69,7 +69,7 @@ test('L1: an invoice with no amount asks for one', async () => {
   expect(listPaidMsat()).toEqual([750_000]);
 });
 
-test('L3: a unified request with an expired invoice offers the address and says why', async () => {
+test('a unified request with an expired invoice offers the address and says why', async () => {
   const { app, fakeLightning } = await setUp();
   const { encoded } = fakeLightning.createPayeeInvoice({ amountSat: 9000, createdAtMs: 1e12 });
   await pasteRequest(app, buildRequest(9000, { invoice: encoded }));
@@ -101,7 +101,7 @@ test('a unified request that was paid over Lightning does not offer its address'
   expect(await findHeading('Already paid')).toBeVisible();
 });
 
-test('L4: a slow payment stays pending with no Retry, and is debited once', async () => {
+test('a slow payment stays pending with no Retry, and is debited once', async () => {
   const { app, fakeLightning, invoice, clock } = await openReview({ amountSat: 2000 });
   act(() => fakeLightning.holdPayments());
   await confirmWithPin();

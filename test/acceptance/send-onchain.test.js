@@ -55,7 +55,7 @@ test('the broadcast transaction pays the address, amount and fee that Review sho
   expect(outputs[0].valueSat + outputs[1].valueSat).toBe(100_000 - 564);
 });
 
-test('C1: a German phone takes 7,45 EUR and a fee rate of 2,5', async () => {
+test('a German phone takes 7,45 EUR and a fee rate of 2,5', async () => {
   const app = await renderApp({
     sandbox: createSandbox({ locale: 'de-DE' }),
     wallet: { coinAmountsSat: [100_000], settings: { fiatCode: 'EUR' } },
@@ -172,7 +172,7 @@ test('a fee that the network refuses can be changed, with the same coins', async
   expect(listSentActivities(app.runtime.hotWallet)).toMatchObject([{ feeSat: 2820 }]);
 });
 
-test('C6: Retry after a lost answer leaves one transaction', async () => {
+test('Retry after a lost answer leaves one transaction', async () => {
   const app = await openReview(20_000);
   app.sandbox.chainClient.faults.dropNextBroadcastResponse = true;
   await confirmWithPin();

@@ -4,7 +4,7 @@ import { WalletError } from '../errors.js';
 import { normalizeSearchText } from '../search-text.js';
 import { findTopCities } from './top-cities.js';
 
-export const MERCHANT_FILE_VERSION = 1;
+const MERCHANT_FILE_VERSION = 1;
 export const MAX_MERCHANT_COUNT = 200_000;
 const ROWS_PER_CHUNK = 500;
 const MAX_CHUNK_LENGTH = 4_000_000;

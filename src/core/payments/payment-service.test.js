@@ -95,7 +95,7 @@ describe('a Lightning attempt', () => {
     );
   });
 
-  test('that fails after a restart returns the balance and the allowance (L5)', async (context) => {
+  test('that fails after a restart returns the balance and the allowance', async (context) => {
     const harness = await createPaymentHarness(context, WITH_QUICK_PAY);
     const { fakeLightning } = harness.sandbox;
     const { balanceSat } = harness.runtime.lightning.store.getState();

@@ -19,20 +19,20 @@ function createHarness() {
   });
   const getVisit = () => shop.store.getState().visit;
 
-  function placeOrder(address = ADDRESS) {
+  function submitOrder(address = ADDRESS) {
     const message = { event: 'payment_intent', paymentUri: `bitcoin:${address}?amount=0.001` };
     const data = JSON.stringify(message);
     getVisit().checkout.receiveMessage({ data, senderUrl: storefront.baseUrl });
   }
 
   function purchase() {
-    placeOrder();
+    submitOrder();
     const activity = { layer: 'onchain', direction: 'out', status: 'pending', address: ADDRESS };
     wallet.store.setState({ activities: [activity] });
   }
 
   shop.enter('giftCards');
-  return { shop, firstVisit: getVisit(), getVisit, placeOrder, purchase };
+  return { shop, firstVisit: getVisit(), getVisit, submitOrder, purchase };
 }
 
 test('a visit without an order ends with its screen', () => {
@@ -42,16 +42,16 @@ test('a visit without an order ends with its screen', () => {
 });
 
 test('a visit with an order continues after its screen has closed', () => {
-  const { shop, firstVisit, getVisit, placeOrder } = createHarness();
-  placeOrder();
+  const { shop, firstVisit, getVisit, submitOrder } = createHarness();
+  submitOrder();
   shop.leave();
   shop.enter();
   assert.equal(getVisit(), firstVisit);
 });
 
 test('another page replaces an unpaid order without a question', () => {
-  const { shop, getVisit, placeOrder } = createHarness();
-  placeOrder();
+  const { shop, getVisit, submitOrder } = createHarness();
+  submitOrder();
   shop.enter('flights');
   assert.equal(getVisit().page, 'flights');
 });
@@ -66,9 +66,9 @@ test('another page replaces a purchase only after the confirmation', () => {
 });
 
 test('an earlier purchase needs the confirmation although the current order is unpaid', () => {
-  const { shop, firstVisit, getVisit, placeOrder, purchase } = createHarness();
+  const { shop, firstVisit, getVisit, submitOrder, purchase } = createHarness();
   purchase();
-  placeOrder(createAddress('22'));
+  submitOrder(createAddress('22'));
   shop.enter('flights');
   assert.equal(getVisit(), firstVisit);
 });

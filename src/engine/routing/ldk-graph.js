@@ -10,7 +10,7 @@ import {
   NODE_ID_BYTES,
 } from './channel-record.js';
 
-export const MAX_NODE_COUNT = 40_000;
+const MAX_NODE_COUNT = 40_000;
 
 const FIRST_RESERVATION_COUNT = 256;
 const CHANNELS_PER_RESERVATION = 2048;
