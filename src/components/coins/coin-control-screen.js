@@ -145,7 +145,6 @@ function RunningTotal({ plan, error, selection, isAutopilotOn, amountSat }) {
       <DetailRow
         label="Selected"
         value={`${formatNumber(selectedSat)} of ${formatNumber(neededSat)} needed`}
-        style={styles.total}
       />
     </View>
   );
@@ -156,5 +155,4 @@ const styles = StyleSheet.create({
   picker: { gap: 6, paddingTop: 10, paddingBottom: 14 },
   strategies: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   error: { textAlign: 'right' },
-  total: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
 });

@@ -49,6 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    paddingVertical: 3,
     justifyContent: 'center',
   },
   pill: {
