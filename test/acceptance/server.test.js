@@ -124,4 +124,5 @@ test('Home says when the server cannot list the history of an address', async ()
   });
 
   expect(await screen.findByText('Your balance may be incomplete')).toBeOnTheScreen();
+  expect(screen.queryByText('No bitcoin found')).toBeNull();
 });

@@ -21,13 +21,17 @@ export function RestoreProgress() {
   const record = useHotWalletRecord();
   const scan = useStore(hotWallet.store, (state) => state.scan);
   const isEmpty = useActivities(HOT_WALLET_ID).length === 0;
+  const isEveryAddressRead = useStore(
+    hotWallet.store,
+    (state) => state.unreadableAddressCount === 0,
+  );
   const { lightningBalanceSat } = useBalances();
   const isOffline = useIsOffline();
   const retry = useAction(refresh);
 
   if (record?.origin !== 'restored') return null;
   if (scan.status === 'complete') {
-    if (!isEmpty || lightningBalanceSat > 0) return null;
+    if (!isEmpty || lightningBalanceSat > 0 || !isEveryAddressRead) return null;
     return (
       <Notice
         icon={Search}
