@@ -69,19 +69,7 @@ export async function startRealWallet(context, peerOptions = {}) {
       await waitUntil(() => wallet.lightning.getActivity(paymentHash).status === 'confirmed');
       await waitUntilIdle();
     },
-    /** Resolves with the transaction that spends the funding output of `channel`. */
-    async waitForClose({ fundingTxid, fundingVout }) {
-      const { txid } = await waitUntil(() => chain.getOutputSpend(fundingTxid, fundingVout));
-      return chain.getTransaction(txid);
-    },
-    /** Mines block by block until Spending holds nothing and Savings has confirmed all of it. */
-    async mineUntilSpendingIsEmpty() {
-      await waitUntil(async () => {
-        await wallet.mineBlocks(1);
-        const { balanceSat, channels } = wallet.getSpending();
-        return balanceSat === 0 && channels.length === 0 && chain.getMempoolTxids().length === 0;
-      });
-      await wallet.runtime.refresh();
-    },
+    waitForClose: wallet.waitForClose,
+    mineUntilSpendingIsEmpty: wallet.mineUntilSpendingIsEmpty,
   };
 }

@@ -41,8 +41,28 @@ export async function startSpendingWallet(
     });
   }
 
+  /** Resolves with the transaction that spends the funding output of `channel`. */
+  async function waitForClose({ fundingTxid, fundingVout }) {
+    const { txid } = await waitUntil(() => regtestChain.getOutputSpend(fundingTxid, fundingVout));
+    return regtestChain.getTransaction(txid);
+  }
+
+  /** Mines block by block until Spending holds nothing and Savings has confirmed all of it. */
+  async function mineUntilSpendingIsEmpty() {
+    await waitUntil(async () => {
+      await mineBlocks(1);
+      const { balanceSat, channels } = getSpending();
+      return (
+        balanceSat === 0 && channels.length === 0 && regtestChain.getMempoolTxids().length === 0
+      );
+    });
+    await runtime.refresh();
+  }
+
   return {
     ...sandbox,
+    waitForClose,
+    mineUntilSpendingIsEmpty,
     sandbox,
     getSpending,
     getSavings,

@@ -53,6 +53,7 @@ async function startWallet(context, { chain, electrum, assertChainAccepted }) {
     mnemonic: generateMnemonic(wordlist),
     coinAmountsSat: [SAVINGS_SAT],
   });
+  const { mineUntilSpendingIsEmpty } = wallet;
   const getChannel = (channelId) =>
     wallet.getSpending().channels.find(({ id }) => id === channelId);
 
@@ -127,20 +128,9 @@ async function startWallet(context, { chain, electrum, assertChainAccepted }) {
       return activity;
     },
 
-    /** Resolves with the transaction that spends the funding output of `channel`. */
-    async waitForClose({ fundingTxid, fundingVout }) {
-      const { txid } = await waitUntil(() => chain.getOutputSpend(fundingTxid, fundingVout));
-      return chain.getTransaction(txid);
-    },
-
     /** Mines until Savings has confirmed all of Spending. The consensus daemon must accept it all. */
     async mineUntilSpendingIsEmpty() {
-      await waitUntil(async () => {
-        await wallet.mineBlocks(1);
-        const { balanceSat, channels } = wallet.getSpending();
-        return balanceSat === 0 && channels.length === 0 && chain.getMempoolTxids().length === 0;
-      });
-      await wallet.runtime.refresh();
+      await mineUntilSpendingIsEmpty();
       await assertChainAccepted();
     },
   });
